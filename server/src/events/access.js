@@ -1,0 +1,102 @@
+// The one module that decides what a viewer may see of an event. A viewer is
+// `{userId?, invite?}`; the link page has no user.
+import {gridCellCentre} from '@tablemoot/rules/geo';
+import {raw, sql} from '../platform/database.js';
+import {forbidden, notFound} from '../platform/errors.js';
+import {tidyInviteCode} from '../platform/secrets.js';
+import {person} from '../users/people.js';
+
+const CARD_COLUMNS =
+  raw(`e.id, e.title, e.game_system, e.format, e.visibility, e.status,
+  e.starts_at, e.ends_at, e.timezone, e.local_start, e.local_end, e.difficulty,
+  e.player_limit, e.going_count, e.waitlist_count, e.host_id, e.group_id,
+  e.town, e.lat, e.lon`);
+
+/**
+ * SQL that reads events, as `e`, with how one user stands to each. Follow it
+ * with a WHERE clause; `source` stands in for the events table.
+ */
+export const selectEvents = (
+  userId,
+  {source = raw('events'), extraColumns = raw('')} = {},
+) => sql`
+  SELECT ${CARD_COLUMNS}, ${person('host')} AS host,
+    l.kind AS place_kind, l.label, l.address, l.lat AS exact_lat, l.lon AS exact_lon,
+    coalesce(e.host_id = ${userId}, false) AS is_host,
+    coalesce(member.status = 'active', false) AS is_member,
+    mine.status AS my_status, mine.address_shared AS address_shared_with_me
+    ${extraColumns}
+  FROM ${source} e
+  JOIN locations l ON l.id = e.location_id
+  LEFT JOIN users host ON host.id = e.host_id
+  LEFT JOIN registrations mine ON mine.event_id = e.id AND mine.user_id = ${userId}
+  LEFT JOIN group_members member ON member.group_id = e.group_id AND member.user_id = ${userId}`;
+
+export const isRegistered = event =>
+  event.myStatus === 'going' || event.myStatus === 'waitlist';
+
+const holdsInvite = (event, invite) =>
+  Boolean(invite) && tidyInviteCode(invite) === event.inviteCode;
+
+const canSee = (event, invite) =>
+  event.visibility === 'public' ||
+  event.isHost ||
+  event.isMember ||
+  isRegistered(event) ||
+  holdsInvite(event, invite);
+
+function canSeeAddress(event) {
+  if (event.placeKind === 'venue' || event.isHost || event.isMember)
+    return true;
+  return (
+    event.myStatus === 'going' &&
+    (event.visibility === 'private' || event.addressSharedWithMe)
+  );
+}
+
+/** The point that search, distances and strangers get for a place. */
+export const publicPoint = ({kind, lat, lon}) =>
+  kind === 'home' ? gridCellCentre({lat, lon}) : {lat, lon};
+
+export function visibleLocation(event) {
+  const {placeKind: kind, town} = event;
+  return canSeeAddress(event)
+    ? {
+        kind,
+        town,
+        exact: true,
+        label: event.label,
+        address: event.address,
+        lat: event.exactLat,
+        lon: event.exactLon,
+      }
+    : {
+        kind,
+        town,
+        exact: false,
+        label: null,
+        address: null,
+        lat: event.lat,
+        lon: event.lon,
+      };
+}
+
+/** The stored event, for the server's own use. 404 unless the viewer may see it. */
+export async function findVisibleEvent(
+  db,
+  eventId,
+  {userId = null, invite},
+  extraColumns = raw(''),
+) {
+  const event = await db.one(sql`
+    ${selectEvents(userId, {
+      extraColumns: sql`, e.invite_code, e.max_guests, e.starts_at <= now() AS has_started ${extraColumns}`,
+    })}
+    WHERE e.id = ${eventId}`);
+  if (!event || !canSee(event, invite)) throw notFound('event');
+  return event;
+}
+
+export function requireHost(event) {
+  if (!event.isHost) throw forbidden('Only the host can do that.');
+}

@@ -1,0 +1,99 @@
+import {EventEmitter} from 'node:events';
+import {userInfo} from 'node:os';
+import pg from 'pg';
+
+export {default as sql, empty, join, raw} from 'sql-template-tag';
+
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+// As psql does, for an address that names no role.
+pg.defaults.user ??= userInfo().username;
+
+const toCamelCase = name =>
+  name.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
+
+// Every statement is prepared once a connection, so pass a list as one array
+// value: text that grows with its input would fill this map.
+const statements = new Map();
+
+function statementFor(text) {
+  if (!statements.has(text))
+    statements.set(text, {name: `s${statements.size}`});
+  return statements.get(text);
+}
+
+function queriesOn(client) {
+  async function execute({text, values}) {
+    const statement = statementFor(text);
+    const result = await client.query({
+      name: statement.name,
+      text,
+      values,
+      rowMode: 'array',
+    });
+    statement.columns ??= result.fields.map(field => toCamelCase(field.name));
+    return {columns: statement.columns, result};
+  }
+
+  async function many(query) {
+    const {columns, result} = await execute(query);
+    return result.rows.map(values => {
+      const row = {};
+      for (let i = 0; i < columns.length; i++) row[columns[i]] = values[i];
+      return row;
+    });
+  }
+
+  return {
+    /** All rows, with camelCase keys. */
+    many,
+    /** The first row, or undefined. */
+    one: async query => (await many(query))[0],
+    /** The number of rows changed. */
+    run: async query => (await execute(query)).result.rowCount,
+  };
+}
+
+export function createPool({databaseUrl, size, log}) {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: size,
+    connectionTimeoutMillis: 10_000,
+  });
+  // A lost connection fails its own query; unheard, it would end the process.
+  const onError = error => log.warn({err: error}, 'database connection lost');
+  pool.on('error', onError);
+  pool.on('connect', client => client.on('error', onError));
+  return pool;
+}
+
+export function createDatabase(pool) {
+  const committed = new EventEmitter();
+
+  async function transaction(work) {
+    const client = await pool.connect();
+    const signals = [];
+    const tx = {
+      ...queriesOn(client),
+      client,
+      /** Emits on `db.committed`, only if this transaction commits. */
+      signal: (...signal) => signals.push(signal),
+    };
+    let result;
+    try {
+      await client.query('BEGIN');
+      result = await work(tx);
+      await client.query('COMMIT');
+      client.release();
+    } catch (error) {
+      await client
+        .query('ROLLBACK')
+        .then(() => client.release(), client.release);
+      throw error;
+    }
+    signals.forEach(signal => committed.emit(...signal));
+    return result;
+  }
+
+  return {...queriesOn(pool), pool, transaction, committed};
+}
