@@ -1,0 +1,3 @@
+import {getTimeZone, uses24HourClock} from 'react-native-localize';
+
+export const locale = {uses24HourClock, timezone: getTimeZone};

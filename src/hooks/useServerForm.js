@@ -1,0 +1,43 @@
+import {getIn, useFormik} from 'formik';
+import {useServerAction} from './useServerAction';
+
+/**
+ * A Formik form that saves with `send`. The server's field errors land beside
+ * their fields. Other options go to `useServerAction`.
+ */
+export function useServerForm({
+  schema,
+  initialValues,
+  send,
+  onError,
+  ...options
+}) {
+  const action = useServerAction(send, {
+    ...options,
+    onError(error, values) {
+      const fields = Object.entries(error.fields ?? {}).filter(
+        ([name]) => getIn(form.values, name) !== undefined,
+      );
+      fields.forEach(([name, message]) => form.setFieldError(name, message));
+      return onError?.(error, values) || fields.length > 0;
+    },
+  });
+  const form = useFormik({
+    initialValues,
+    validationSchema: schema,
+    validateOnBlur: false,
+    onSubmit: async values => action.run(values),
+  });
+
+  return {
+    ...form,
+    isSaving: action.isPending,
+    submit: () => action.isPending || form.submitForm(),
+    /** Props for any field component. Errors show from the first try to save. */
+    field: name => ({
+      value: getIn(form.values, name),
+      onChange: value => form.setFieldValue(name, value),
+      error: form.submitCount > 0 ? getIn(form.errors, name) : undefined,
+    }),
+  };
+}

@@ -1,0 +1,2 @@
+export const placeLabel = ({name, region, countryCode}) =>
+  `${name}, ${region && region !== name ? region : countryCode}`;

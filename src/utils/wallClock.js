@@ -1,0 +1,32 @@
+// A wall-clock time is text like 2027-03-10T19:00. It is never read as an
+// instant here, so the phone's own zone and clock changes cannot move it.
+import {format} from 'date-fns/format';
+
+/** Noon on that day, which exists in every zone. */
+export function calendarDay(wallClock) {
+  const [year, month, day] = wallClock.slice(0, 10).split('-').map(Number);
+  return new Date(year, month - 1, day, 12);
+}
+
+export const toDateText = date => format(date, 'yyyy-MM-dd');
+
+export function formatDay(wallClock) {
+  const day = calendarDay(wallClock);
+  return format(
+    day,
+    day.getFullYear() === new Date().getFullYear()
+      ? 'EEE d MMM'
+      : 'EEE d MMM yyyy',
+  );
+}
+
+/** Also takes a bare time such as 19:00. */
+export function formatClock(wallClock, uses24HourClock) {
+  const time = wallClock.slice(-5);
+  if (uses24HourClock) return time;
+  const hour = Number(time.slice(0, 2));
+  return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? 'AM' : 'PM'}`;
+}
+
+export const formatZone = timezone =>
+  `${timezone.split('/').pop().replace(/_/g, ' ')} time`;

@@ -1,0 +1,72 @@
+import {randomInt, randomUUID} from 'node:crypto';
+import {
+  act,
+  render,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
+import App from '../../App';
+import {signIn} from '../../dev/apiClient.mjs';
+import {createMemorySocket} from '../../dev/memorySocket';
+import {createRecordingPush} from '../../dev/recordingPush';
+import {PORTLAND} from '../../dev/samples.mjs';
+import {navigationRef, openWhenReady} from '../../src/navigation/openWhenReady';
+
+const serverUrl = process.env.TEST_SERVER_URL;
+
+/** A new account on the test server, which is also an API client. */
+export const signUp = (displayName, profile) =>
+  signIn(serverUrl, {
+    email: `${randomUUID()}@example.test`,
+    displayName,
+    ...profile,
+  });
+
+function fakeServices(person) {
+  const socket = createMemorySocket();
+  return {
+    serverUrl,
+    socket,
+    createSocket: () => socket,
+    tokenStore: {
+      read: async () => person && {userId: person.id, token: person.token},
+      save: jest.fn(),
+      clear: jest.fn(),
+    },
+    network: {subscribe: () => () => {}},
+    links: {
+      initialUrl: async () => null,
+      subscribe: () => () => {},
+      open: jest.fn(async () => {}),
+    },
+    locale: {
+      uses24HourClock: () => true,
+      timezone: () => 'America/Los_Angeles',
+    },
+    location: {locate: async () => PORTLAND},
+    share: {text: jest.fn(async () => {}), file: jest.fn(async () => {})},
+    clipboard: {copy: jest.fn(async () => {})},
+    haptics: {tick: jest.fn(), tap: jest.fn(), success: jest.fn()},
+    keepAwake: {start: jest.fn(), stop: jest.fn()},
+    randomUint32: () => randomInt(2 ** 32),
+    photoPicker: {pick: async () => null},
+    // Host components, so that a test can find them and read their props.
+    MapView: 'MapView',
+    DateTimePicker: 'DateTimePicker',
+    BarcodeCamera: 'BarcodeCamera',
+    push: createRecordingPush(),
+  };
+}
+
+/** Mounts the whole app against the real server, and returns its services. */
+export async function renderApp({person, open, ...overrides} = {}) {
+  const services = {...fakeServices(person), ...overrides};
+  render(<App services={services} />);
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+  if (open) await act(async () => openWhenReady(open));
+  return services;
+}
+
+export const press = async (name, role = 'button') =>
+  userEvent.press(await screen.findByRole(role, {name, disabled: false}));
