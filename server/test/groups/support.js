@@ -1,0 +1,24 @@
+/** A group with these people in it, as its owner sees it. */
+export async function formGroup(owner, members = [], fields) {
+  const group = await owner.post('/api/groups', {
+    name: 'Thursday Crew',
+    joinPolicy: 'invite',
+    ...fields,
+  });
+  for (const member of members)
+    await member.post('/api/groups/join', {inviteCode: group.inviteCode});
+  return {...group, path: `/api/groups/${group.id}`};
+}
+
+export const act = (admin, group, action, member) =>
+  admin.post(`${group.path}/members/${member.id}/${action}`);
+
+export async function noticesOf(person, kind = 'group') {
+  const {items} = await person.get('/api/notifications');
+  return items
+    .filter(notice => notice.kind === kind)
+    .map(notice => notice.body);
+}
+
+export const signUpAll = (server, names, options) =>
+  Promise.all(names.map(name => server.signUp(name, options)));
