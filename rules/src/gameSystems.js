@@ -54,3 +54,17 @@ export const findFormat = (gameSystem, typed) =>
   GAME_SYSTEMS[gameSystem]?.formats?.find(
     format => foldText(format) === foldText(typed),
   );
+
+const ARMY_SIZES = {Incursion: 1000, 'Strike Force': 2000};
+
+/** What `points` means in this setup and its usual value, or null if it has none. */
+export function pointsRule(gameSystem, format) {
+  if (gameSystem === 'warhammer40k')
+    return {
+      label: 'Points per army',
+      usual: ARMY_SIZES[findFormat(gameSystem, format ?? '')] ?? null,
+    };
+  if (gameSystem === 'yugioh' && format === 'Genesys')
+    return {label: 'Point cap', usual: 100};
+  return null;
+}
