@@ -32,6 +32,7 @@ function OpenSheet({
   title,
   surface = 'light',
   tall,
+  holdsMap,
   children,
 }) {
   const sheet = useRef(null);
@@ -66,6 +67,8 @@ function OpenSheet({
       topInset={insets.top + spacing.md}
       snapPoints={tall ? FULL_HEIGHT : undefined}
       enableDynamicSizing={!tall}
+      // Dragging a map must not drag the sheet.
+      enableContentPanningGesture={!holdsMap}
       keyboardBlurBehavior="restore"
       handleComponent={null}
       backdropComponent={Backdrop}

@@ -1,12 +1,20 @@
 import {getIn, useFormik} from 'formik';
 import {useServerAction} from './useServerAction';
 
+/** Props for any field component. Errors show from the first try to save. */
+export const fieldProps = (form, name) => ({
+  value: getIn(form.values, name),
+  onChange: value => form.setFieldValue(name, value),
+  error: form.submitCount > 0 ? getIn(form.errors, name) : undefined,
+});
+
 /**
  * A Formik form that saves with `send`. The server's field errors land beside
  * their fields. Other options go to `useServerAction`.
  */
 export function useServerForm({
   schema,
+  validate,
   initialValues,
   send,
   onError,
@@ -25,6 +33,7 @@ export function useServerForm({
   const form = useFormik({
     initialValues,
     validationSchema: schema,
+    validate,
     validateOnBlur: false,
     onSubmit: async values => action.run(values),
   });
@@ -33,11 +42,6 @@ export function useServerForm({
     ...form,
     isSaving: action.isPending,
     submit: () => action.isPending || form.submitForm(),
-    /** Props for any field component. Errors show from the first try to save. */
-    field: name => ({
-      value: getIn(form.values, name),
-      onChange: value => form.setFieldValue(name, value),
-      error: form.submitCount > 0 ? getIn(form.errors, name) : undefined,
-    }),
+    field: name => fieldProps(form, name),
   };
 }
