@@ -70,7 +70,13 @@ export default [
     },
   },
   {
-    files: ['**/*.mjs', '*.config.js', '.prettierrc.js', 'server/**/*.js'],
+    files: [
+      '**/*.mjs',
+      '*.config.js',
+      '.prettierrc.js',
+      'scripts/*.js',
+      'server/**/*.js',
+    ],
     languageOptions: {globals: globals.node},
   },
   {

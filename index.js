@@ -1,15 +1,4 @@
-import {createElement} from 'react';
-import {AppRegistry} from 'react-native';
-import App from './App';
-import {name} from './app.json';
 import {createDeviceServices} from './src/device';
+import {registerApp} from './src/device/registerApp';
 
-const services = createDeviceServices(process.env.PUBLIC_URL);
-
-AppRegistry.registerComponent(
-  name,
-  () =>
-    function Tablemoot() {
-      return createElement(App, {services});
-    },
-);
+registerApp(createDeviceServices(process.env.PUBLIC_URL.replace(/\/+$/, '')));

@@ -2,6 +2,7 @@
 import {execFileSync} from 'node:child_process';
 import {mkdirSync, readFileSync, statSync} from 'node:fs';
 import path from 'node:path';
+import {reactNative} from './reactNative.mjs';
 
 const LARGEST_BUNDLE_BYTES = 5_000_000;
 const HERMESC = path.resolve(
@@ -13,12 +14,8 @@ const HERMESC = path.resolve(
   }[process.platform],
 );
 
-const reactNative = (...args) =>
-  execFileSync(
-    process.execPath,
-    ['node_modules/react-native/cli.js', ...args],
-    {stdio: ['ignore', 'pipe', 'inherit'], maxBuffer: Infinity},
-  );
+// Only the bundle is checked here, so any address will do.
+process.env.PUBLIC_URL = 'https://tablemoot.example';
 
 function bundle(platform) {
   const file = `build/${platform}/index.bundle`;

@@ -1,0 +1,6 @@
+module.exports = {
+  dependencies: {
+    // Only the development entry shows notifications.
+    '@notifee/react-native': {platforms: {ios: {configurations: ['Debug']}}},
+  },
+};
