@@ -14,6 +14,12 @@ CREATE TABLE socket_io_attachments (
   payload bytea
 );
 
+-- Shows that a long job's process is still alive.
+CREATE UNLOGGED TABLE job_heartbeats (
+  id bigint PRIMARY KEY,
+  seen_at timestamptz NOT NULL DEFAULT now()
+);
+
 CREATE FUNCTION distance_km(lat1 float8, lon1 float8, lat2 float8, lon2 float8)
 RETURNS float8 LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN 2 * 6371 * asin(least(1, sqrt(

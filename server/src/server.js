@@ -3,10 +3,10 @@ import productFeatures from './features.js';
 import {createDatabase, createPool, sql} from './platform/database.js';
 import {StartupError, unavailable} from './platform/errors.js';
 import {createHttpApp} from './platform/http.js';
-import {startWorker} from './platform/jobs.js';
 import {serveLiveRecords} from './platform/liveRecords.js';
 import {migrate} from './platform/migrate.js';
 import {createRealtime} from './platform/realtime.js';
+import {startWorker} from './platform/worker.js';
 
 // Jobs and socket fan-out have their own connections, two of which only listen,
 // so that a burst of requests cannot starve them.

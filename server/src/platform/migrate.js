@@ -2,7 +2,7 @@ import {fileURLToPath} from 'node:url';
 import {runMigrations} from 'graphile-worker';
 import {runner} from 'node-pg-migrate';
 import {StartupError} from './errors.js';
-import {silentWorkerLogger} from './jobs.js';
+import {silentWorkerLogger} from './worker.js';
 
 const MIGRATIONS = fileURLToPath(new URL('../../migrations', import.meta.url));
 
