@@ -1,6 +1,7 @@
 import {startServer} from '../server/src/server.js';
 import {readSettings} from '../server/src/settings.js';
 import {createMailbox} from './mailbox.mjs';
+import {mapTowns} from './mapTowns.mjs';
 import {startProviderStandIns} from './providers/index.mjs';
 import {devReceiptVerifiers} from './receiptVerifiers.mjs';
 
@@ -17,7 +18,7 @@ export async function startDevServer(env, {onMail, ...services} = {}) {
     }),
     mailer: mailbox,
     receiptVerifiers: devReceiptVerifiers,
-    extraFeatures: [mailbox.feature],
+    extraFeatures: [mailbox.feature, mapTowns],
     ...services,
   });
   return {

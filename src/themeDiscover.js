@@ -1,0 +1,4 @@
+export const mapColors = {
+  areaFill: 'rgba(44, 61, 91, 0.07)',
+  areaEdge: 'rgba(44, 61, 91, 0.45)',
+};
