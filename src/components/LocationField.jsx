@@ -37,6 +37,7 @@ export default function LocationField({value, onChange, ...field}) {
       />
       <Sheet
         tall
+        holdsMap
         surface="navy"
         title={field.label}
         visible={isChoosing}

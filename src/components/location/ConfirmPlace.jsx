@@ -1,6 +1,7 @@
 import {PLACE_KINDS} from '@tablemoot/rules/events';
 import {StyleSheet} from 'react-native';
 import {useServices} from '../../context/ServicesContext';
+import {fieldProps} from '../../hooks/useServerForm';
 import {radii} from '../../theme';
 import Button from '../Button';
 import ChoiceField, {optionsOf} from '../ChoiceField';
@@ -17,11 +18,7 @@ const KINDS = optionsOf(PLACE_KINDS).map(option => ({
 export default function ConfirmPlace({form, view, onSearchAgain}) {
   const {MapView} = useServices();
   const {lat, lon, kind} = form.values;
-  const field = name => ({
-    value: form.values[name],
-    onChange: value => form.setFieldValue(name, value),
-    error: form.submitCount > 0 ? form.errors[name] : undefined,
-  });
+  const field = name => fieldProps(form, name);
 
   return (
     <>
