@@ -43,3 +43,10 @@ export const tierAllows = (tier, perk, amount = 1) =>
 
 export const lowestTierAllowing = (perk, amount) =>
   Object.keys(TIERS).find(tier => tierAllows(tier, perk, amount));
+
+const rankOf = tier => Object.keys(TIERS).indexOf(tier);
+
+export const isAbove = (tier, other) => rankOf(tier) > rankOf(other);
+
+export const bestTier = tiers =>
+  tiers.reduce((best, tier) => (isAbove(tier, best) ? tier : best), 'free');

@@ -1,3 +1,4 @@
+import {createReceiptVerifiers} from './billing/verifiers.js';
 import {runUntilStopped} from './platform/lifecycle.js';
 import {createSmtpMailer} from './platform/smtpMailer.js';
 import {startServer} from './server.js';
@@ -9,5 +10,9 @@ await runUntilStopped(() => {
     'PUBLIC_URL',
     'SMTP_URL',
   ]);
-  return startServer({settings, mailer: createSmtpMailer(settings)});
+  return startServer({
+    settings,
+    mailer: createSmtpMailer(settings),
+    receiptVerifiers: createReceiptVerifiers(settings),
+  });
 });

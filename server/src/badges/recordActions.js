@@ -1,10 +1,32 @@
-import {BADGE_CATEGORIES, BADGE_TIERS} from '@tablemoot/rules/badges';
+import {
+  BADGE_CATEGORIES,
+  BADGE_TIERS,
+  TOP_THRESHOLD,
+} from '@tablemoot/rules/badges';
 import {notify} from '../notifications/notify.js';
 import {sql} from '../platform/database.js';
+
+// An import can pass several tiers at once, which is one piece of news.
+async function tellOfBest(tx, category, earned) {
+  const told = new Set();
+  for (const [tier, {label}] of Object.entries(BADGE_TIERS).reverse()) {
+    const userIds = earned
+      .filter(badge => badge.tier === tier && !told.has(badge.userId))
+      .map(badge => badge.userId);
+    userIds.forEach(userId => told.add(userId));
+    await notify(tx, userIds, {
+      kind: 'badge',
+      title: 'You earned a badge',
+      body: `${BADGE_CATEGORIES[category].label}: ${label}`,
+      target: {type: 'badges'},
+    });
+  }
+}
 
 /**
  * Counts qualifying actions, each `{userId, ref}`, and awards what they earn.
  * `ref` names the thing done (an event, a game), and the same one counts once.
+ * Counting stops at the top tier, which keeps a user's rows bounded.
  */
 export async function recordActions(tx, category, actions) {
   if (actions.length === 0) return;
@@ -14,6 +36,9 @@ export async function recordActions(tx, category, actions) {
       SELECT user_id, ${category}, ref FROM unnest(
         ${actions.map(action => action.userId)}::uuid[],
         ${actions.map(action => String(action.ref))}::text[]) action (user_id, ref)
+      WHERE NOT EXISTS (
+        SELECT FROM badge_progress p
+        WHERE p.user_id = action.user_id AND p.category = ${category} AND p.count >= ${TOP_THRESHOLD})
       ORDER BY user_id, ref
       ON CONFLICT DO NOTHING RETURNING user_id, category
     ), progress AS (
@@ -29,12 +54,5 @@ export async function recordActions(tx, category, actions) {
     ) step (tier, threshold) ON count >= threshold
     ON CONFLICT DO NOTHING RETURNING user_id, tier`);
 
-  for (const {userId, tier} of earned) {
-    await notify(tx, [userId], {
-      kind: 'badge',
-      title: 'You earned a badge',
-      body: `${BADGE_CATEGORIES[category].label}: ${BADGE_TIERS[tier].label}`,
-      target: {type: 'badges'},
-    });
-  }
+  await tellOfBest(tx, category, earned);
 }

@@ -1,0 +1,5 @@
+CREATE TABLE photos (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  user_id uuid NOT NULL UNIQUE REFERENCES users ON DELETE CASCADE,
+  jpeg bytea NOT NULL
+);
