@@ -73,9 +73,13 @@ export function readSettings(env, required = []) {
     bgg: {
       baseUrl: env.BGG_BASE_URL ?? ADDRESSES.BGG_BASE_URL.example,
       token: env.BGG_TOKEN,
+      gapMs: Number(env.BGG_GAP_MS ?? 1000),
+      timeoutMs: Number(env.BGG_TIMEOUT_MS ?? 12_000),
     },
     scryfall: {
       baseUrl: env.SCRYFALL_BASE_URL ?? ADDRESSES.SCRYFALL_BASE_URL.example,
+      gapMs: Number(env.SCRYFALL_GAP_MS ?? 550),
+      timeoutMs: Number(env.SCRYFALL_TIMEOUT_MS ?? 12_000),
     },
     appId: 'app.tablemoot',
     apple: {

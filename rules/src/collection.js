@@ -1,0 +1,1 @@
+export const MAX_COLLECTION_SIZE = 10_000;

@@ -1,0 +1,6 @@
+import {api} from './api';
+
+export const collectionQuery = {
+  queryKey: ['collection', 'mine'],
+  queryFn: () => api.get('/collection'),
+};
