@@ -1,4 +1,4 @@
-import {object} from 'yup';
+import {array, object} from 'yup';
 import {
   choice,
   flag,
@@ -16,6 +16,23 @@ import {TIERS} from './tiers.js';
 export const PLAYER_LIMIT = {min: 2, max: TIERS.pro.playerLimit};
 export const GUESTS = {min: 0, max: 3};
 export const LONGEST_EVENT_DAYS = 7;
+export const POINTS = {min: 0, max: 100_000};
+export const ROUNDS = {min: 1, max: PLAYER_LIMIT.max};
+export const TABLE_SEATS = {min: 1, max: PLAYER_LIMIT.max};
+export const TABLE_SIZE = {min: 2, max: 20};
+export const MOST_TABLES = PLAYER_LIMIT.max / TABLE_SIZE.min;
+export const MOST_LINKED_GAMES = 20;
+export const MOST_BRING_ITEMS = 50;
+
+const REMINDER_LEAD_MS = 24 * 3_600_000;
+
+/** When players are asked "Still coming?". */
+export const reminderTime = startsAt =>
+  new Date(new Date(startsAt) - REMINDER_LEAD_MS);
+
+/** A party is a player and their guests, and each of them takes a seat. */
+export const seatsOf = (...parties) =>
+  parties.reduce((seats, party) => seats + 1 + party.guests, 0);
 
 export const DIFFICULTIES = {
   beginner: {label: 'Beginner', meaning: 'rules taught'},
@@ -64,6 +81,20 @@ const format = optional(text('Format', {max: 60})).when(
       }),
 );
 
+const gameId = integer('Game', {min: 1, max: 999_999_999});
+
+const listOf = (item, plural, most) =>
+  array(item)
+    .transform(value => value ?? [])
+    .typeError(`The ${plural} must be a list.`)
+    .max(most, `An event can have at most ${most} ${plural}.`)
+    .default([]);
+
+export const tableSchema = object({
+  gameId: optional(gameId),
+  seatLimit: integer('Seats', TABLE_SEATS),
+}).typeError('A table needs a number of seats.');
+
 export const eventSchema = object({
   title: text('Title', {max: 100}),
   gameSystem: choice('Game system', Object.keys(GAME_SYSTEMS)),
@@ -82,7 +113,16 @@ export const eventSchema = object({
   format,
   rulesText: optional(text('Rules', {max: 5000, multiline: true})),
   structure: choice('Structure', Object.keys(STRUCTURES)).default('casual'),
+  points: optional(integer('Points', POINTS)),
+  rounds: optional(integer('Rounds', ROUNDS)),
   groupId: optional(id('Group')),
+  gameIds: listOf(gameId, 'games', MOST_LINKED_GAMES),
+  tables: listOf(tableSchema, 'tables', MOST_TABLES),
+});
+
+/** An event after an edit. Tables have routes of their own by then. */
+export const editedEventSchema = eventSchema.omit(['tables']).shape({
+  version: optional(integer('Version', {min: 0, max: 1_000_000_000})),
 });
 
 export const inviteSchema = object({
@@ -91,4 +131,37 @@ export const inviteSchema = object({
 
 export const registrationSchema = inviteSchema.shape({
   guests: optional(integer('Guests', GUESTS)),
+});
+
+export const myPartySchema = object({
+  confirmed: flag('Confirmed').optional(),
+  tableId: optional(id('Table')),
+});
+
+export const hostedPartySchema = object({
+  addressShared: flag('Address shared').optional(),
+  checkedIn: flag('Checked in').optional(),
+  tableId: optional(id('Table')),
+});
+
+export const walkInSchema = object({name: text('Name', {max: 30})});
+
+export const cancellationSchema = object({
+  reason: optional(text('Reason', {max: 300})),
+});
+
+export const seatingSchema = object({
+  tableSize: optional(integer('Seats per table', TABLE_SIZE)),
+});
+
+export const bringItemSchema = object({name: text('Item', {max: 60})});
+
+export const myEventsSchema = object({
+  role: choice('Role', [
+    'upcoming',
+    'hosting',
+    'going',
+    'waiting',
+    'past',
+  ]).default('upcoming'),
 });

@@ -45,14 +45,50 @@ const canSee = (event, invite) =>
   isRegistered(event) ||
   holdsInvite(event, invite);
 
-function canSeeAddress(event) {
-  if (event.placeKind === 'venue' || event.isHost || event.isMember)
-    return true;
+/** Whether someone who stands to the event as `party` does may have its address. */
+export function hasAddress(event, {isHost, isMember, status, addressShared}) {
+  if (event.placeKind === 'venue' || isHost || isMember) return true;
   return (
-    event.myStatus === 'going' &&
-    (event.visibility === 'private' || event.addressSharedWithMe)
+    status === 'going' && (event.visibility === 'private' || addressShared)
   );
 }
+
+// A home has no address left once its host's account is deleted.
+const canSeeAddress = event =>
+  event.address !== null &&
+  hasAddress(event, {
+    isHost: event.isHost,
+    isMember: event.isMember,
+    status: event.myStatus,
+    addressShared: event.addressSharedWithMe,
+  });
+
+/** A line of the roster. Its private part is for the host and that player. */
+export function visibleParty(event, party, userId) {
+  const {id, user, name, status, guests, position, tableId} = party;
+  const shown = {id, user, name, status, guests, position, tableId};
+  if (!event.isHost && !(user && user.id === userId)) return shown;
+  return {
+    ...shown,
+    confirmed: party.confirmed,
+    checkedIn: party.checkedIn,
+    deckId: party.deckId,
+    lacksAddress:
+      status === 'going' &&
+      Boolean(user) &&
+      !hasAddress(event, {...party, isHost: user.id === event.hostId}),
+  };
+}
+
+/** An invite-only group is named to its members alone. */
+export function visibleGroup({group, isMember}) {
+  if (!group || (group.joinPolicy === 'invite' && !isMember)) return null;
+  return {id: group.id, name: group.name};
+}
+
+/** A place as a stranger sees it, which is all that a stored notice may say. */
+export const publicLocation = ({kind, label, address, town}) =>
+  kind === 'home' ? {exact: false, town} : {exact: true, label, address};
 
 /** The point that search, distances and strangers get for a place. */
 export const publicPoint = ({kind, lat, lon}) =>
@@ -90,7 +126,7 @@ export async function findVisibleEvent(
 ) {
   const event = await db.one(sql`
     ${selectEvents(userId, {
-      extraColumns: sql`, e.invite_code, e.max_guests, e.starts_at <= now() AS has_started ${extraColumns}`,
+      extraColumns: sql`, e.invite_code, e.max_guests ${extraColumns}`,
     })}
     WHERE e.id = ${eventId}`);
   if (!event || !canSee(event, invite)) throw notFound('event');
@@ -100,3 +136,10 @@ export async function findVisibleEvent(
 export function requireHost(event) {
   if (!event.isHost) throw forbidden('Only the host can do that.');
 }
+
+/** Gives null in place of the 404 for an event that the viewer may not see. */
+export const unlessHidden = finding =>
+  finding.catch(error => {
+    if (error.status === 404) return null;
+    throw error;
+  });

@@ -1,4 +1,31 @@
-/** What a mailed notice about an event carries beneath its text. */
-export function eventMailExtras({settings}, eventId) {
-  return {footer: `Open the event: ${settings.publicUrl}/e/${eventId}`};
+import {unlessHidden, visibleLocation} from './access.js';
+import {
+  CALENDAR_FILE,
+  eventPath,
+  findCalendarEvent,
+  writeCalendar,
+} from './calendar.js';
+import {describeLocation, describeSpan} from './wording.js';
+
+/** What a mailed notice carries beneath its text: the event as its reader may see it now. */
+export async function eventMailExtras({db, settings}, eventId, userId) {
+  const event = await unlessHidden(findCalendarEvent(db, eventId, {userId}));
+  if (!event) return {footer: 'You are no longer part of this event.'};
+
+  const facts =
+    event.status === 'cancelled'
+      ? []
+      : [
+          `When: ${describeSpan(event)}`,
+          `Where: ${describeLocation(visibleLocation(event))}`,
+        ];
+  return {
+    footer: [
+      ...facts,
+      `Open the event: ${settings.publicUrl}${eventPath(event)}`,
+    ].join('\n'),
+    attachments: [
+      {...CALENDAR_FILE, content: writeCalendar(settings, event, {userId})},
+    ],
+  };
 }

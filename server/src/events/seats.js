@@ -1,143 +1,170 @@
 // The one module that changes seats. Every change runs under a lock on the
-// event's row and ends by promoting whoever now fits.
+// event's row, keeps the locked `event` up to date, and ends by promoting
+// whoever now fits.
+import {reminderTime, seatsOf} from '@tablemoot/rules/events';
 import {countOf} from '@tablemoot/rules/text';
-import {sql} from '../platform/database.js';
-import {conflict, forbidden, invalid} from '../platform/errors.js';
+import {empty, sql} from '../platform/database.js';
+import {conflict, Refusal} from '../platform/errors.js';
 import {announceChange} from '../platform/liveRecords.js';
-import {findVisibleEvent, isRegistered} from './access.js';
-import {
-  tellHostOfDeparture,
-  tellHostOfRegistration,
-  tellPromoted,
-} from './notices.js';
+import {isOpen, lockEventsOfPlayer} from './lock.js';
+import {tellHostOfDeparture, tellPromoted} from './notices.js';
 
-/** Locks an event, then reads it as the viewer. 404 unless they may see it. */
-export async function lockEvent(tx, eventId, viewer) {
-  // Two statements: a join made before the wait would show stale registrations.
-  await tx.run(sql`SELECT FROM events WHERE id = ${eventId} FOR NO KEY UPDATE`);
-  return findVisibleEvent(tx, eventId, viewer);
+const freeSeats = event => event.playerLimit - event.goingCount;
+
+export const hasRoomFor = (event, party) => seatsOf(party) <= freeSeats(event);
+
+function count(event, status, seats) {
+  event[status === 'going' ? 'goingCount' : 'waitlistCount'] += seats;
 }
 
-const seatsOf = parties =>
-  parties.reduce((seats, party) => seats + 1 + party.guests, 0);
-
-/** Promotes the earliest waiting parties that fit, and returns all parties. */
-async function settleSeats(tx, event) {
-  const parties = await tx.many(sql`
-    SELECT id, user_id, status, guests FROM registrations
-    WHERE event_id = ${event.id} AND status IN ('going', 'waitlist')
-    ORDER BY queue_number`);
-  const withStatus = status => parties.filter(party => party.status === status);
-
-  const promoted = [];
-  let going = seatsOf(withStatus('going'));
-  if (event.status === 'scheduled' && !event.hasStarted) {
-    for (const party of withStatus('waitlist')) {
-      if (going + seatsOf([party]) > event.playerLimit) continue;
-      going += seatsOf([party]);
-      party.status = 'going';
-      promoted.push(party);
-    }
-  }
-  await tx.run(sql`
-    WITH promotion AS (
-      UPDATE registrations SET status = 'going' WHERE id = ANY(${promoted.map(party => party.id)})
-    )
-    UPDATE events SET going_count = ${going}, waitlist_count = ${seatsOf(withStatus('waitlist'))}
+/** Saves the event's counts in the same statement as the `WITH` that changed them. */
+async function save(tx, event, change = empty) {
+  await tx.run(sql`${change}
+    UPDATE events SET player_limit = ${event.playerLimit},
+      going_count = ${event.goingCount}, waitlist_count = ${event.waitlistCount}
     WHERE id = ${event.id}`);
-  await tellPromoted(tx, event, promoted);
   announceChange(tx, 'event', event.id);
-  return parties;
 }
 
-function standingOf(parties, userId) {
-  const {status, guests} = parties.find(party => party.userId === userId);
-  const waiting = parties.filter(party => party.status === 'waitlist');
-  const position = waiting.findIndex(party => party.userId === userId) + 1;
-  return {status, position: position || null, guests};
-}
-
-function requireOpen(event) {
-  if (event.status === 'cancelled')
-    throw conflict('event_cancelled', 'This event was cancelled.');
-  if (event.hasStarted)
-    throw conflict(
-      'registration_closed',
-      'Registration closed when the event started.',
-    );
-}
-
-async function requireWelcome(tx, event, userId) {
-  if (event.myStatus === 'removed')
-    throw forbidden('The host removed you from this event.', 'removed');
-  const isBlocked = await tx.one(sql`
-    SELECT true FROM blocks WHERE blocker_id = ${event.hostId} AND blocked_id = ${userId}`);
-  if (isBlocked) throw forbidden('You cannot join this event.');
-}
-
-async function changeGuests(tx, event, userId, guests) {
-  const mine = sql`event_id = ${event.id} AND user_id = ${userId}`;
-  const party = await tx.one(
-    sql`SELECT guests FROM registrations WHERE ${mine}`,
+/** Promotes the earliest waiting parties that fit, and returns them. */
+async function promoteWaiting(tx, event) {
+  if (!isOpen(event) || event.waitlistCount === 0 || freeSeats(event) === 0)
+    return [];
+  const candidates = await tx.many(sql`
+    SELECT id, user_id, guests FROM registrations
+    WHERE event_id = ${event.id} AND status = 'waitlist' AND guests < ${freeSeats(event)}
+    ORDER BY queue_number`);
+  const promoted = [];
+  for (const party of candidates) {
+    if (!hasRoomFor(event, party)) continue;
+    count(event, 'waitlist', -seatsOf(party));
+    count(event, 'going', seatsOf(party));
+    promoted.push(party);
+  }
+  if (promoted.length === 0) return [];
+  await save(
+    tx,
+    event,
+    sql`WITH promotion AS (
+      UPDATE registrations SET status = 'going'
+      WHERE id = ANY(${promoted.map(party => party.id)}))`,
   );
-  const freeSeats = event.playerLimit - event.goingCount;
-  if (event.myStatus === 'going' && guests - party.guests > freeSeats) {
+  await tellPromoted(tx, event, promoted);
+  return promoted;
+}
+
+/** Seats a party, or puts it at the back of the queue. Returns its status. */
+export async function addParty(
+  tx,
+  event,
+  {userId, name, guests, viaGroup = false},
+) {
+  const status = hasRoomFor(event, {guests}) ? 'going' : 'waitlist';
+  // Someone who takes a seat on the last day need not be asked if they meant it.
+  const confirmed =
+    status === 'going' && reminderTime(event.startsAt) <= new Date();
+  count(event, status, seatsOf({guests}));
+  await save(
+    tx,
+    event,
+    sql`WITH arrival AS (
+      INSERT INTO registrations (event_id, user_id, name, status, guests, via_group, confirmed)
+      VALUES (${event.id}, ${userId}, ${name}, ${status}, ${guests}, ${viaGroup}, ${confirmed})
+      ON CONFLICT (event_id, user_id) DO UPDATE
+      SET status = excluded.status, guests = excluded.guests, via_group = excluded.via_group,
+        confirmed = excluded.confirmed, queue_number = excluded.queue_number, created_at = now())`,
+  );
+  return status;
+}
+
+function vacate(tx, event, party, status) {
+  count(event, party.status, -seatsOf(party));
+  return save(
+    tx,
+    event,
+    sql`WITH departure AS (
+      UPDATE registrations SET status = ${status}, name = NULL, address_shared = false,
+        confirmed = false, checked_in = false, table_id = NULL, deck_id = NULL
+      WHERE id = ${party.id}
+    ), claims AS (
+      UPDATE bring_items SET claimed_by = NULL
+      WHERE event_id = ${event.id} AND claimed_by = ${party.userId})`,
+  );
+}
+
+/** Takes a party off the roster or the queue, as `left` or `removed`. */
+export async function dropParty(tx, event, party, status = 'left') {
+  await vacate(tx, event, party, status);
+  await promoteWaiting(tx, event);
+}
+
+/** Changes a party's guests without costing it its place. Returns its status. */
+export async function resizeParty(tx, event, party, guests) {
+  const added = guests - party.guests;
+  if (party.status === 'going' && added > freeSeats(event)) {
     throw conflict(
       'not_enough_seats',
-      `Those guests do not fit: ${countOf(freeSeats, 'seat')} left.`,
+      `Those guests do not fit: ${countOf(freeSeats(event), 'seat')} left.`,
     );
   }
-  await tx.run(sql`UPDATE registrations SET guests = ${guests} WHERE ${mine}`);
+  count(event, party.status, added);
+  // A party that outgrows its table gets up from it.
+  await save(
+    tx,
+    event,
+    sql`WITH resized AS (
+      UPDATE registrations r SET guests = ${guests}, table_id = (
+        SELECT t.id FROM event_tables t WHERE t.id = r.table_id AND t.seat_limit >=
+          ${added} + (SELECT sum(1 + guests) FROM registrations WHERE table_id = t.id))
+      WHERE r.id = ${party.id})`,
+  );
+  const promoted = await promoteWaiting(tx, event);
+  return promoted.some(({id}) => id === party.id) ? 'going' : party.status;
 }
 
-function checkPartySize(event, guests) {
-  if (guests > event.maxGuests) {
-    throw invalid({
-      guests: `The host allows ${countOf(event.maxGuests, 'guest')} a player.`,
+/** Applies an edit's limit and "host plays" to an event locked as its host. */
+export async function resizeEvent(tx, event, {playerLimit, hostPlays}) {
+  const leaving = hostPlays ? null : event.myParty;
+  const isJoining = hostPlays && !event.myParty;
+  if (leaving) await vacate(tx, event, leaving, 'left');
+
+  const seatsNeeded = event.goingCount + Number(isJoining);
+  if (playerLimit < seatsNeeded) {
+    const message = isJoining
+      ? `With you playing, the limit must be at least ${seatsNeeded}.`
+      : `${seatsNeeded} are already going. Remove players before lowering the limit.`;
+    throw new Refusal(409, 'not_enough_seats', message, {
+      fields: {playerLimit: message},
     });
   }
-  if (guests >= event.playerLimit) {
-    throw invalid({
-      guests: `This event has only ${countOf(event.playerLimit, 'seat')}.`,
-    });
-  }
+  event.playerLimit = playerLimit;
+  if (isJoining) await addParty(tx, event, {userId: event.hostId, guests: 0});
+  else await save(tx, event);
+  await promoteWaiting(tx, event);
 }
 
-/** Seats or waitlists a user's party on a locked event. A repeat changes nothing. */
-export async function takeSeat(tx, event, user, guests = null) {
-  requireOpen(event);
-  checkPartySize(event, guests ?? 0);
-  if (isRegistered(event)) {
-    if (guests !== null) await changeGuests(tx, event, user.id, guests);
-    return standingOf(await settleSeats(tx, event), user.id);
-  }
-
-  await requireWelcome(tx, event, user.id);
-  const party = {guests: guests ?? 0};
-  const status =
-    event.goingCount + seatsOf([party]) <= event.playerLimit
-      ? 'going'
-      : 'waitlist';
-  await tx.run(sql`
-    INSERT INTO registrations (event_id, user_id, status, guests)
-    VALUES (${event.id}, ${user.id}, ${status}, ${party.guests})
-    ON CONFLICT (event_id, user_id) DO UPDATE
-    SET status = excluded.status, guests = excluded.guests,
-      queue_number = excluded.queue_number, created_at = now()`);
-  const standing = standingOf(await settleSeats(tx, event), user.id);
-  if (!event.isHost) await tellHostOfRegistration(tx, event, user, standing);
-  return standing;
-}
-
-/** Gives up a user's seat, or their place in the queue, on a locked event. */
-export async function giveUpSeat(tx, event, user) {
-  if (!isRegistered(event)) return;
-  if (event.status === 'completed')
-    throw conflict('registration_closed', 'This event is over.');
-  await tx.run(sql`
-    UPDATE registrations SET status = 'left', address_shared = false, deck_id = NULL
-    WHERE event_id = ${event.id} AND user_id = ${user.id}`);
-  await settleSeats(tx, event);
-  if (!event.isHost && event.status === 'scheduled')
+/**
+ * Gives up a user's places at unfinished events. `groupId` narrows that to
+ * future seats that depended on belonging to the group, and `hostId` to one
+ * host's future events.
+ */
+export async function releaseSeats(tx, userId, {groupId, hostId} = {}) {
+  const ofGroup = sql`AND e.group_id = ${groupId} AND e.visibility = 'private'
+    AND mine.via_group AND e.host_id <> mine.user_id`;
+  const events = await lockEventsOfPlayer(
+    tx,
+    userId,
+    sql`e.status = 'scheduled'
+      ${groupId ? ofGroup : empty}
+      ${hostId ? sql`AND e.host_id = ${hostId}` : empty}
+      ${groupId || hostId ? sql`AND e.starts_at > now()` : empty}`,
+  );
+  if (events.length === 0) return;
+  const user = await tx.one(
+    sql`SELECT id, display_name FROM users WHERE id = ${userId}`,
+  );
+  for (const event of events) {
+    await dropParty(tx, event, event.myParty);
     await tellHostOfDeparture(tx, event, user);
+  }
 }

@@ -1,0 +1,14 @@
+import {sql} from '../platform/database.js';
+import {announceChange} from '../platform/liveRecords.js';
+import {tellOfCancellation} from './notices.js';
+
+/** Cancels an event and tells its players, once. A finished event is left as it is. */
+export async function cancelEvent(tx, eventId, {reason = null} = {}) {
+  const event = await tx.one(sql`
+    UPDATE events SET status = 'cancelled', cancel_reason = ${reason}, version = version + 1
+    WHERE id = ${eventId} AND status = 'scheduled'
+    RETURNING id, host_id, title, local_start`);
+  if (!event) return;
+  await tellOfCancellation(tx, event, reason);
+  announceChange(tx, 'event', eventId);
+}
