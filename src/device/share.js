@@ -2,7 +2,7 @@ import Share from 'react-native-share';
 
 // `btoa` takes one byte a character, so the text becomes UTF-8 first.
 const toBase64 = text =>
-  btoa(
+  global.btoa(
     encodeURIComponent(text).replace(/%(..)/g, (_, hex) =>
       String.fromCharCode(parseInt(hex, 16)),
     ),
@@ -12,10 +12,11 @@ const toBase64 = text =>
 export const share = {
   text: ({title, message}) =>
     Share.open({title, subject: title, message, failOnCancel: false}),
-  // The plural options keep the file's name as given on both platforms.
   file: ({name, type, content}) =>
     Share.open({
-      urls: [`data:${type};base64,${toBase64(content)}`],
+      url: `data:${type};base64,${toBase64(content)}`,
+      // Android reads the first and adds the extension itself. iOS reads the second.
+      filename: name.replace(/\.\w+$/, ''),
       filenames: [name],
       type,
       useInternalStorage: true,

@@ -38,12 +38,11 @@ export const isRegistered = event =>
 const holdsInvite = (event, invite) =>
   Boolean(invite) && tidyInviteCode(invite) === event.inviteCode;
 
-const canSee = (event, invite) =>
-  event.visibility === 'public' ||
-  event.isHost ||
-  event.isMember ||
-  isRegistered(event) ||
-  holdsInvite(event, invite);
+export const IS_REGISTERED = raw("mine.status IN ('going', 'waitlist')");
+
+/** A condition on the rows of `selectEvents`. */
+export const isVisibleWithoutLink = userId => sql`(e.visibility = 'public'
+  OR e.host_id = ${userId} OR member.status = 'active' OR ${IS_REGISTERED})`;
 
 /** Whether someone who stands to the event as `party` does may have its address. */
 export function hasAddress(event, {isHost, isMember, status, addressShared}) {
@@ -126,10 +125,12 @@ export async function findVisibleEvent(
 ) {
   const event = await db.one(sql`
     ${selectEvents(userId, {
-      extraColumns: sql`, e.invite_code, e.max_guests ${extraColumns}`,
+      extraColumns: sql`, e.invite_code, e.max_guests,
+        ${isVisibleWithoutLink(userId)} AS is_visible ${extraColumns}`,
     })}
     WHERE e.id = ${eventId}`);
-  if (!event || !canSee(event, invite)) throw notFound('event');
+  if (!event || !(event.isVisible || holdsInvite(event, invite)))
+    throw notFound('event');
   return event;
 }
 

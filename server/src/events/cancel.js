@@ -7,8 +7,9 @@ export async function cancelEvent(tx, eventId, {reason = null} = {}) {
   const event = await tx.one(sql`
     UPDATE events SET status = 'cancelled', cancel_reason = ${reason}, version = version + 1
     WHERE id = ${eventId} AND status = 'scheduled'
-    RETURNING id, host_id, title, local_start`);
+    RETURNING id, host_id, group_id, title, local_start`);
   if (!event) return;
   await tellOfCancellation(tx, event, reason);
   announceChange(tx, 'event', eventId);
+  if (event.groupId) announceChange(tx, 'group', event.groupId);
 }

@@ -1,6 +1,7 @@
 import {nearestPlace} from '../places/nearest.js';
 import {sql} from '../platform/database.js';
 import {tooMany} from '../platform/errors.js';
+import {announceChange} from '../platform/liveRecords.js';
 import {newInviteCode} from '../platform/secrets.js';
 import {lockAccount} from '../users/accounts.js';
 import {publicPoint} from './access.js';
@@ -72,5 +73,6 @@ export async function createEvent(
   await addTables(tx, event, tables);
   await setReminder(tx, event);
   await setCompletion(tx, event);
+  if (fields.groupId) announceChange(tx, 'group', fields.groupId);
   return event.id;
 }

@@ -4,6 +4,7 @@ import {findFormat, pointsRule} from '@tablemoot/rules/gameSystems';
 import {nearestPlace} from '../places/nearest.js';
 import {sql} from '../platform/database.js';
 import {conflict} from '../platform/errors.js';
+import {announceChange} from '../platform/liveRecords.js';
 import {parse} from '../platform/validation.js';
 import {publicPoint, requireHost, visibleLocation} from './access.js';
 import {describeChanges} from './changes.js';
@@ -142,4 +143,6 @@ export async function editEvent(tx, eventId, userId, changes = {}) {
   await setCompletion(tx, edited);
   await tellOfChanges(tx, edited, describeChanges(before, after));
   await resizeEvent(tx, edited, after);
+  for (const groupId of new Set([before.groupId, after.groupId]))
+    if (groupId) announceChange(tx, 'group', groupId);
 }

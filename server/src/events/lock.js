@@ -1,9 +1,7 @@
 // Every change to an event starts here, so changes to one event take turns.
 import {sql} from '../platform/database.js';
 import {conflict} from '../platform/errors.js';
-import {findVisibleEvent, selectEvents} from './access.js';
-
-const IS_REGISTERED = sql`mine.status IN ('going', 'waitlist')`;
+import {findVisibleEvent, IS_REGISTERED, selectEvents} from './access.js';
 
 const LOCKED_COLUMNS = sql`, e.starts_at <= now() AS has_started,
   CASE WHEN ${IS_REGISTERED} THEN json_build_object(

@@ -6,7 +6,6 @@ import {
 import {eventSearchSchema} from '@tablemoot/rules/eventSearch';
 import {sql} from '../platform/database.js';
 import {createOnce} from '../platform/idempotency.js';
-import {readCursor} from '../platform/paging.js';
 import {newInviteCode} from '../platform/secrets.js';
 import {parse} from '../platform/validation.js';
 import {requireHost} from './access.js';
@@ -14,13 +13,11 @@ import {sendCalendar} from './calendar.js';
 import {cancelEvent} from './cancel.js';
 import {createEvent} from './create.js';
 import {editEvent} from './edit.js';
-import {listMyEvents} from './lists.js';
+import {listMyEvents, readEventCursor} from './lists.js';
 import {lockEvent, requireNotOver} from './lock.js';
 import {searchNearby} from './nearby.js';
 import {readEvent} from './present.js';
 import {eventChangers, viewerOf} from './requests.js';
-
-const cursorOf = query => readCursor(query, ['instant', 'id']);
 
 export function eventRoutes(app, context) {
   const {db} = context;
@@ -38,11 +35,16 @@ export function eventRoutes(app, context) {
   });
 
   app.get('/api/events', ({user, query}) =>
-    searchNearby(db, user.id, parse(eventSearchSchema, query), cursorOf(query)),
+    searchNearby(
+      db,
+      user.id,
+      parse(eventSearchSchema, query),
+      readEventCursor(query),
+    ),
   );
 
   app.get('/api/me/events', ({user, query}) =>
-    listMyEvents(db, user.id, parse(myEventsSchema, query), cursorOf(query)),
+    listMyEvents(db, user.id, parse(myEventsSchema, query).role, query),
   );
 
   app.get('/api/events/:id', answer);
