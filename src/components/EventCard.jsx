@@ -33,24 +33,26 @@ function describeSeats({status, playerLimit, goingCount, waitlistCount}) {
   };
 }
 
-function describeRole({isHost, myRegistration, status}) {
+export function describeRole({isHost, myRegistration, status}) {
   if (status !== 'scheduled') return null;
   return isHost
     ? 'Hosting'
     : {going: 'Going', waitlist: 'Waiting'}[myRegistration?.status];
 }
 
-function describePlace({location, distanceKm}) {
+export function describePlace({location, distanceKm}) {
   const place =
     location.label ?? location.address ?? `A home in ${location.town}`;
   return distanceKm === undefined ? place : `${distanceKm} km · ${place}`;
 }
 
-export default function EventCard({event}) {
+/** `compact` leaves out the place and the host, for a card that floats over a map. */
+export default function EventCard({event, compact}) {
   const navigation = useNavigation();
   const venueTime = useVenueTime();
   const systemTone = gameSystemColors[event.gameSystem];
   const role = describeRole(event);
+  const seats = <Tag {...describeSeats(event)} />;
 
   return (
     <Card onPress={() => navigation.navigate('Event', {id: event.id})}>
@@ -66,7 +68,7 @@ export default function EventCard({event}) {
               .filter(Boolean)
               .join(' · ')}
           </Text>
-          <Text variant="heading" numberOfLines={2}>
+          <Text variant="heading" numberOfLines={compact ? 1 : 2}>
             {event.title}
           </Text>
         </Column>
@@ -78,22 +80,28 @@ export default function EventCard({event}) {
           icon={AcademicCapIcon}
           text={DIFFICULTIES[event.difficulty].label}
         />
-        <Tag icon={MapPinIcon} text={describePlace(event)} />
+        {compact ? (
+          seats
+        ) : (
+          <Tag icon={MapPinIcon} text={describePlace(event)} />
+        )}
         {event.visibility === 'private' && (
           <Tag icon={LockClosedIcon} text="Private" />
         )}
       </Row>
-      <Row>
-        <Avatar person={event.host} size={28} />
-        <Text
-          variant="small"
-          tone="quiet"
-          numberOfLines={1}
-          style={styles.host}>
-          {event.host?.displayName ?? 'Former player'}
-        </Text>
-        <Tag {...describeSeats(event)} />
-      </Row>
+      {!compact && (
+        <Row>
+          <Avatar person={event.host} size={28} />
+          <Text
+            variant="small"
+            tone="quiet"
+            numberOfLines={1}
+            style={styles.host}>
+            {event.host?.displayName ?? 'Former player'}
+          </Text>
+          {seats}
+        </Row>
+      )}
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import {eventMailExtras} from '../events/mailExtras.js';
 import {sql} from '../platform/database.js';
 import {userRoom} from '../platform/realtime.js';
-import {NOTICE} from './inbox.js';
+import {IS_SHOWN, NOTICE} from './inbox.js';
 
 export async function emitNotices({ids}, {db, io}) {
   const rows = await db.many(sql`
@@ -15,7 +15,8 @@ export async function mailNotice({id}, context) {
   const notice = await db.one(sql`
     SELECT n.title, n.body, n.target, n.user_id, u.email
     FROM notifications n JOIN users u ON u.id = n.user_id
-    WHERE n.id = ${id} AND n.mailed_at IS NULL AND n.kind <> ALL(u.muted_notices)`);
+    WHERE n.id = ${id} AND n.mailed_at IS NULL AND n.kind <> ALL(u.muted_notices)
+      AND ${IS_SHOWN}`);
   if (!notice) return;
 
   const {footer, attachments} = await eventMailExtras(

@@ -34,7 +34,8 @@ export async function notify(
     ORDER BY u.id
     ON CONFLICT (user_id, fold_key) WHERE read_at IS NULL DO UPDATE
     SET title = excluded.title, body = excluded.body, actor_id = excluded.actor_id,
-      count = notifications.count + 1, position = excluded.position, created_at = now()
+      target = excluded.target, count = notifications.count + 1,
+      position = excluded.position, created_at = now(), mailed_at = NULL
     RETURNING id`);
   if (notices.length === 0) return;
 

@@ -1,21 +1,43 @@
+import {useState} from 'react';
 import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
-import EmptyState from '../../components/EmptyState';
-import EventCard from '../../components/EventCard';
-import {DieIcon} from '../../components/Glyphs';
+import {useDispatch} from 'react-redux';
 import IconButton from '../../components/IconButton';
-import QueryList from '../../components/QueryList';
-import Skeleton from '../../components/Skeleton';
+import SearchPill from '../../components/SearchPill';
 import TabScreen from '../../components/TabScreen';
-import {useAccount} from '../../hooks/useAccount';
-import {usePagedQuery} from '../../hooks/usePagedQuery';
-import {nearbyEventsQuery} from '../../services/discover';
+import {placeChosen} from '../../store/discover';
+import {placeLabel} from '../../utils/places';
+import FirstPlace from './FirstPlace';
+import NearbyEvents from './NearbyEvents';
+import PlaceBar from './PlaceBar';
+import PlaceSheet from './PlaceSheet';
+import {useDeviceLocation} from './useDeviceLocation';
+import {useMyEventsKeptOffline} from './useMyEventsKeptOffline';
+import {useSearch} from './useSearch';
+
+// A component of its own, so that its refreshes do not redraw the list.
+function OfflineCopies() {
+  useMyEventsKeptOffline();
+  return null;
+}
 
 export default function DiscoverTab({navigation}) {
-  const {homeLat: lat, homeLon: lon} = useAccount();
-  const events = usePagedQuery({
-    ...nearbyEventsQuery({lat, lon}),
-    enabled: lat !== null,
-  });
+  const dispatch = useDispatch();
+  const search = useSearch();
+  const device = useDeviceLocation();
+  const [typed, setTyped] = useState('');
+  const [isChangingPlace, setChangingPlace] = useState(false);
+
+  function chooseTown(town) {
+    device.cancel();
+    dispatch(
+      placeChosen(
+        town && {label: placeLabel(town), lat: town.lat, lon: town.lon},
+      ),
+    );
+    setTyped('');
+    setChangingPlace(false);
+  }
+
   return (
     <TabScreen
       left={
@@ -24,13 +46,34 @@ export default function DiscoverTab({navigation}) {
           label="Create event"
           onPress={() => navigation.navigate('EventEditor')}
         />
+      }
+      headerContent={
+        search.place ? (
+          <PlaceBar
+            place={search.place}
+            showsMap={search.showsMap}
+            onChangePlace={() => setChangingPlace(true)}
+          />
+        ) : (
+          <SearchPill
+            label="Search for a city"
+            value={typed}
+            onChange={setTyped}
+          />
+        )
       }>
-      <QueryList
-        query={events}
-        renderItem={event => <EventCard event={event} />}
-        skeleton={<Skeleton lines={2} />}
-        empty={<EmptyState icon={DieIcon} title="No game nights nearby yet" />}
+      {search.place ? (
+        <NearbyEvents search={search} />
+      ) : (
+        <FirstPlace typed={typed} device={device} onChoose={chooseTown} />
+      )}
+      <PlaceSheet
+        visible={isChangingPlace}
+        onClose={() => setChangingPlace(false)}
+        onChoose={chooseTown}
+        device={device}
       />
+      <OfflineCopies />
     </TabScreen>
   );
 }

@@ -1,1 +1,3 @@
-export default [];
+import MyEvents from './MyEvents';
+
+export default [{name: 'MyEvents', component: MyEvents}];

@@ -1,1 +1,3 @@
-export default [];
+import Inbox from './Inbox';
+
+export default [{name: 'Inbox', component: Inbox}];
