@@ -14,7 +14,6 @@ export const fieldProps = (form, name) => ({
  */
 export function useServerForm({
   schema,
-  validate,
   initialValues,
   send,
   onError,
@@ -33,7 +32,6 @@ export function useServerForm({
   const form = useFormik({
     initialValues,
     validationSchema: schema,
-    validate,
     validateOnBlur: false,
     onSubmit: async values => action.run(values),
   });

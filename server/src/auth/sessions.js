@@ -12,7 +12,9 @@ export async function openSession(tx, userId) {
 }
 
 export async function closeSession(tx, tokenHash) {
-  await tx.run(sql`DELETE FROM sessions WHERE token_hash = ${tokenHash}`);
+  await tx.run(sql`
+    WITH closed AS (DELETE FROM sessions WHERE token_hash = ${tokenHash} RETURNING user_id)
+    UPDATE users SET push_token = NULL FROM closed WHERE id = closed.user_id`);
   disconnectRoom(tx, sessionRoom(tokenHash));
 }
 

@@ -23,7 +23,8 @@ export const forbidden = (message, code = 'forbidden') =>
   new Refusal(403, code, message);
 export const notFound = thing =>
   new Refusal(404, 'not_found', `That ${thing} could not be found.`);
-export const conflict = (code, message) => new Refusal(409, code, message);
+export const conflict = (code, message, details) =>
+  new Refusal(409, code, message, details);
 export const tooMany = message => new Refusal(429, 'rate_limited', message);
 export const unavailable = (code, message) => new Refusal(503, code, message);
 

@@ -38,6 +38,7 @@ export function createOnce(db, request, create) {
       throw conflict(
         'already_saved',
         'An earlier try was already saved with different details.',
+        {createdId: first.createdId},
       );
     }
     return first.createdId;

@@ -13,6 +13,9 @@ const CURSOR_PARTS = {
   text: isText,
 };
 
+export const toCursor = values =>
+  Buffer.from(JSON.stringify(values)).toString('base64url');
+
 function decode(cursor) {
   try {
     return JSON.parse(Buffer.from(cursor, 'base64url'));
@@ -39,11 +42,7 @@ export function toPage(
   {cursorOf, present = row => row, size = PAGE_SIZE},
 ) {
   const nextCursor =
-    rows.length > size
-      ? Buffer.from(JSON.stringify(cursorOf(rows[size - 1]))).toString(
-          'base64url',
-        )
-      : null;
+    rows.length > size ? toCursor(cursorOf(rows[size - 1])) : null;
   return {items: rows.slice(0, size).map(row => present(row)), nextCursor};
 }
 
