@@ -8,8 +8,29 @@ import Row from './Row';
 import Text from './Text';
 import Wordmark from './Wordmark';
 
-/** The navy top of a screen: the wordmark unless there is a title. `flat` suits a navy page. */
-export default function Header({title, left, right, flat, style, children}) {
+function Title({text}) {
+  if (text === undefined) return <Wordmark />;
+  return (
+    <Text
+      role={text ? 'heading' : undefined}
+      variant="heading"
+      numberOfLines={1}
+      style={styles.title}>
+      {text}
+    </Text>
+  );
+}
+
+/** The navy top of a screen: `centre`, else the title, else the wordmark. `flat` suits a navy page. */
+export default function Header({
+  title,
+  centre,
+  left,
+  right,
+  flat,
+  style,
+  children,
+}) {
   const insets = useSafeAreaInsets();
   return (
     <SurfaceContext value="navy">
@@ -23,18 +44,8 @@ export default function Header({title, left, right, flat, style, children}) {
         {!flat && <Doodles />}
         <Row>
           <Row style={styles.side}>{left}</Row>
-          <Column fill centred>
-            {title === undefined ? (
-              <Wordmark />
-            ) : (
-              <Text
-                role={title ? 'heading' : undefined}
-                variant="heading"
-                numberOfLines={1}
-                style={styles.title}>
-                {title}
-              </Text>
-            )}
+          <Column fill centred={!centre}>
+            {centre ?? <Title text={title} />}
           </Column>
           <Row style={styles.side}>{right}</Row>
         </Row>
