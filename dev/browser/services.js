@@ -40,6 +40,7 @@ export const services = {
     subscribe: listener =>
       listen(['popstate'], () => listener(window.location.href)),
     open: async url => void window.open(url, '_blank', 'noopener'),
+    openSettings: async () => window.alert('A phone opens its settings here.'),
   },
   locale: {
     uses24HourClock: () => !clockSettings.hour12,

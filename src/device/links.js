@@ -9,4 +9,5 @@ export const links = {
     return () => subscription.remove();
   },
   open: url => Linking.openURL(url),
+  openSettings: () => Linking.openSettings(),
 };

@@ -2,11 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {combineSlices, configureStore} from '@reduxjs/toolkit';
 import discover from './discover';
 import editor from './editor';
+import randomGame from './randomGame';
 import toolbox from './toolbox';
 import toolUse from './toolUse';
 
 // Each is `{slice, version, schema, migrate?(state, savedVersion)}`.
-const RECORDS = [...discover, ...editor, ...toolbox, ...toolUse];
+const RECORDS = [...discover, ...editor, ...randomGame, ...toolbox, ...toolUse];
 
 const keyOf = ({slice}) => `local:${slice.name}`;
 

@@ -39,6 +39,7 @@ function fakeServices(person) {
       initialUrl: async () => null,
       subscribe: () => () => {},
       open: jest.fn(async () => {}),
+      openSettings: jest.fn(async () => {}),
     },
     locale: {
       uses24HourClock: () => true,
