@@ -2,8 +2,8 @@ import {NOTICE_KINDS} from '@tablemoot/rules/notices';
 import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
 import SwitchRow from '../../components/SwitchRow';
+import {useAccountSetting} from '../../hooks/useAccountSetting';
 import Section from './Section';
-import {useAccountSetting} from './useAccountSetting';
 
 const KINDS = Object.keys(NOTICE_KINDS);
 const SECTIONS = {

@@ -7,10 +7,10 @@ import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
 import SwitchRow from '../../components/SwitchRow';
 import {useAccount} from '../../hooks/useAccount';
+import {useAccountSetting} from '../../hooks/useAccountSetting';
 import {INFO_PAGES} from './info/pages';
 import ScreenLink from './ScreenLink';
 import Section from './Section';
-import {useAccountSetting} from './useAccountSetting';
 
 export default function Settings() {
   const {email} = useAccount();

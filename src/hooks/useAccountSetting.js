@@ -1,6 +1,6 @@
 import {useRef} from 'react';
-import {useAccount, useSaveAccount} from '../../hooks/useAccount';
-import {useServerAction} from '../../hooks/useServerAction';
+import {useAccount, useSaveAccount} from './useAccount';
+import {useServerAction} from './useServerAction';
 
 /** `[value, change]` for one field. A change shows at once, and goes back if it fails. */
 export function useAccountSetting(name) {
