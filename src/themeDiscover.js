@@ -1,5 +1,5 @@
 export const mapColors = {
-  areaFill: 'rgba(44, 61, 91, 0.07)',
+  areaFill: 'rgba(44, 61, 91, 0.06)',
   areaEdge: 'rgba(44, 61, 91, 0.45)',
 };
 

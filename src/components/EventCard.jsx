@@ -43,7 +43,9 @@ export function describeRole({isHost, myRegistration, status}) {
 export function describePlace({location, distanceKm}) {
   const place =
     location.label ?? location.address ?? `A home in ${location.town}`;
-  return distanceKm === undefined ? place : `${distanceKm} km · ${place}`;
+  if (distanceKm === undefined) return place;
+  // Neither a home nor the phone is placed more closely than a kilometre.
+  return `${distanceKm < 1 ? 'Under 1' : distanceKm} km · ${place}`;
 }
 
 /** `compact` leaves out the place and the host, for a card that floats over a map. */

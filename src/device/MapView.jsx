@@ -7,18 +7,12 @@ import MapMarker from '../components/MapMarker';
 import Text from '../components/Text';
 import {colors, spacing} from '../theme';
 import {mapColors} from '../themeDiscover';
+import {hasMapsKey} from './mapsKey';
 
 const KM_PER_DEGREE = 111.2;
 const MARGIN = 1.1;
 const MIDDLE = {x: 0.5, y: 0.5};
 const MARKER_DRAWN_AFTER_MS = 500;
-
-// Both are written in when the app is built.
-const hasGoogleKey = Boolean(
-  Platform.OS === 'android'
-    ? process.env.GOOGLE_MAPS_ANDROID_KEY
-    : process.env.GOOGLE_MAPS_IOS_KEY,
-);
 
 const toCoordinate = ({lat, lon}) => ({latitude: lat, longitude: lon});
 
@@ -83,7 +77,7 @@ function LiveMap({
     <View style={[styles.frame, !interactive && styles.still, style]}>
       <NativeMap
         ref={map}
-        provider={hasGoogleKey ? PROVIDER_GOOGLE : undefined}
+        provider={hasMapsKey() ? PROVIDER_GOOGLE : undefined}
         accessibilityLabel={label}
         style={StyleSheet.absoluteFill}
         initialRegion={regionAround(lat, lon, radiusKm)}
@@ -145,7 +139,7 @@ function MissingMap({style}) {
  */
 export default function MapView(props) {
   // Google's map stops the app when it has no key. iOS has its own to fall back on.
-  return hasGoogleKey || Platform.OS === 'ios' ? (
+  return hasMapsKey() || Platform.OS === 'ios' ? (
     <LiveMap {...props} />
   ) : (
     <MissingMap {...props} />

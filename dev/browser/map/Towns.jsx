@@ -45,7 +45,7 @@ export default function Towns({projection, centre, reachKm}) {
 
   return (
     <>
-      <g fill="#F8F3E7" opacity={0.85}>
+      <g fill="#FFFBF0" opacity={0.85}>
         {towns.map(town => (
           <circle
             key={town.id}

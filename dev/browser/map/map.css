@@ -1,8 +1,10 @@
 .map-ground {
   position: absolute;
-  background: #dfeadc;
+  background: #e2f0dc;
   font:
-    11px system-ui,
+    11px -apple-system,
+    Roboto,
+    Arial,
     sans-serif;
   pointer-events: none;
 }

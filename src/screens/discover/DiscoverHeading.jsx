@@ -8,7 +8,7 @@ import {useUpcomingEvents} from './useUpcomingEvents';
 /** The top of Discover: my next event, the way to all of mine, and the list's title. */
 export default function DiscoverHeading() {
   const navigation = useNavigation();
-  const next = useUpcomingEvents()?.find(event => event.status === 'scheduled');
+  const next = useUpcomingEvents()?.[0];
   const myEvents = {
     label: 'My events',
     onPress: () => navigation.navigate('MyEvents'),

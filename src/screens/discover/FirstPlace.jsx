@@ -21,7 +21,9 @@ export default function FirstPlace({typed, device, onChoose}) {
             title="Where do you play?"
             message="Type your town or city above to see the game nights around it.">
             <LocateButton device={device} />
-            <CreateEventButton variant="secondary" />
+            <CreateEventButton
+              variant={device.isDenied ? 'primary' : 'secondary'}
+            />
           </EmptyState>
         </Column>
       )}

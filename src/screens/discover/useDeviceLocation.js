@@ -3,6 +3,7 @@ import {focusManager, onlineManager, useMutation} from '@tanstack/react-query';
 import {useCallback, useEffect, useEffectEvent} from 'react';
 import {useDispatch} from 'react-redux';
 import {useServices} from '../../context/ServicesContext';
+import {checkConnection} from '../../services/connection';
 import {located, locationAllowed, locationDenied} from '../../store/discover';
 import {useSearch} from './useSearch';
 
@@ -23,8 +24,8 @@ function useQuietChecks() {
   });
   const check = useEffectEvent(() => {
     if (focusManager.isFocused() && (isLocationDenied || place?.isDevice))
-      location.locate({quietly: true}).then(
-        position => onPosition(position),
+      Promise.all([location.locate({quietly: true}), checkConnection()]).then(
+        ([position]) => onPosition(position),
         // The last known position serves until the user asks for a new one.
         () => {},
       );

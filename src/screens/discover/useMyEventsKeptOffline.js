@@ -24,6 +24,8 @@ function keepDetails(queryClient, card) {
   const query = eventQuery(card.id);
   const kept = queryClient.getQueryData(query.queryKey);
   const agrees = kept && essentialsOf(kept) === essentialsOf(card);
+  // A past event is fetched only to correct its copy, as after a cancellation.
+  if (card.status !== 'scheduled' && (!kept || agrees)) return;
   return queryClient.prefetchQuery({
     ...query,
     staleTime: agrees ? DETAILS_FRESH_FOR_MS : 0,
@@ -34,21 +36,20 @@ function keepDetails(queryClient, card) {
 export function useMyEventsKeptOffline() {
   const queryClient = useQueryClient();
   const upcoming = usePagedQuery(myEventsQuery('upcoming'));
-  usePagedQuery({...myEventsQuery('past'), notifyOnChangeProps: []});
+  const past = usePagedQuery(myEventsQuery('past'));
   useFirstPages(upcoming, EVENTS_KEPT);
   useRefreshOnFocus(upcoming);
 
-  const {data: cards, dataUpdatedAt} = upcoming;
   useEffect(() => {
     let isWanted = true;
     // One at a time, so that what is on screen does not wait behind them.
     async function keepAll() {
-      for (const card of cards ?? [])
+      for (const card of [...(upcoming.data ?? []), ...(past.data ?? [])])
         if (isWanted) await keepDetails(queryClient, card);
     }
     keepAll();
     return () => {
       isWanted = false;
     };
-  }, [cards, dataUpdatedAt, queryClient]);
+  }, [past.data, queryClient, upcoming.data, upcoming.dataUpdatedAt]);
 }
