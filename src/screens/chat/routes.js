@@ -1,1 +1,3 @@
-export default [];
+import Chat from './Chat';
+
+export default [{name: 'Chat', component: Chat}];
