@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {combineSlices, configureStore} from '@reduxjs/toolkit';
+import chat from './chat';
 import discover from './discover';
 import editor from './editor';
 import randomGame from './randomGame';
@@ -7,7 +8,14 @@ import toolbox from './toolbox';
 import toolUse from './toolUse';
 
 // Each is `{slice, version, schema, migrate?(state, savedVersion)}`.
-const RECORDS = [...discover, ...editor, ...randomGame, ...toolbox, ...toolUse];
+const RECORDS = [
+  ...chat,
+  ...discover,
+  ...editor,
+  ...randomGame,
+  ...toolbox,
+  ...toolUse,
+];
 
 const keyOf = ({slice}) => `local:${slice.name}`;
 
