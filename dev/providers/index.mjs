@@ -1,5 +1,6 @@
 import {createBggStandIn} from './bgg.mjs';
 import {serveOnLoopback} from './loopback.mjs';
+import {createScryfallStandIn} from './scryfall.mjs';
 
 // A local server needs no pacing.
 const STAND_INS = [
@@ -10,7 +11,7 @@ const STAND_INS = [
   },
   {
     setting: 'SCRYFALL_BASE_URL',
-    create: () => () => ({status: 503}),
+    create: createScryfallStandIn,
     env: {SCRYFALL_GAP_MS: '0'},
   },
 ];

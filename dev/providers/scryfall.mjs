@@ -1,5 +1,4 @@
 import {foldText} from '@tablemoot/rules/text';
-import Fastify from 'fastify';
 import {CARDS} from './scryfallCards.mjs';
 
 const PAGE_SIZE = 175;
@@ -11,10 +10,13 @@ const SEARCHED_FIELDS = new Map([
   ['type', 'type_line'],
 ]);
 
-const refuse = (reply, status, details) =>
-  reply
-    .status(status)
-    .send({object: 'error', code: CODES[status], status, details});
+const json = (status, value) => ({
+  status,
+  headers: {'content-type': 'application/json; charset=utf-8'},
+  body: JSON.stringify(value),
+});
+const refuse = (status, details) =>
+  json(status, {object: 'error', code: CODES[status], status, details});
 
 // Of Scryfall's syntax this knows words of a name and `t:`, and ignores the rest.
 const termsOf = query =>
@@ -26,52 +28,46 @@ const termsOf = query =>
     })
     .filter(({field, word}) => field && word);
 
-function search(cards, {q = '', page = 1}, reply) {
-  const terms = termsOf(q);
-  if (terms.length === 0)
-    return refuse(reply, 400, 'All of your terms were ignored.');
+function search(cards, parameters) {
+  const terms = termsOf(parameters.get('q') ?? '');
+  if (terms.length === 0) return refuse(400, 'All of your terms were ignored.');
   const hits = cards
     .filter(card =>
       terms.every(({field, word}) => foldText(card[field]).includes(word)),
     )
     .sort((a, b) => a.name.localeCompare(b.name));
   if (hits.length === 0)
-    return refuse(reply, 404, 'Your query didn’t match any cards.');
-  const data = hits.slice((page - 1) * PAGE_SIZE, page * PAGE_SIZE);
+    return refuse(404, 'Your query didn’t match any cards.');
+  const end = (parameters.get('page') ?? 1) * PAGE_SIZE;
+  const data = hits.slice(end - PAGE_SIZE, end);
   if (data.length === 0)
-    return refuse(
-      reply,
-      422,
-      'You have paginated beyond the end of these results.',
-    );
-  return {
+    return refuse(422, 'You have paginated beyond the end of these results.');
+  return json(200, {
     object: 'list',
     total_cards: hits.length,
-    has_more: page * PAGE_SIZE < hits.length,
+    has_more: end < hits.length,
     data,
-  };
+  });
 }
 
-function collect(cards, {identifiers}, reply) {
+function collect(cards, {identifiers}) {
   if (identifiers.length > MOST_IDENTIFIERS)
-    return refuse(reply, 422, 'Too many identifiers.');
+    return refuse(422, 'Too many identifiers.');
   const find = ({id}) => cards.find(card => card.id === id);
-  return {
+  return json(200, {
     object: 'list',
     not_found: identifiers.filter(identifier => !find(identifier)),
     data: identifiers.map(find).filter(Boolean),
-  };
+  });
 }
 
-/** Speaks the two Scryfall calls that the server makes, on loopback. */
-export async function startScryfallStandIn({cards = CARDS} = {}) {
-  const app = Fastify({forceCloseConnections: true});
-  app.get('/cards/search', async ({query}, reply) =>
-    search(cards, query, reply),
-  );
-  app.post('/cards/collection', async ({body}, reply) =>
-    collect(cards, body, reply),
-  );
-  const url = await app.listen({host: '127.0.0.1', port: 0});
-  return {url, close: () => app.close()};
-}
+/** Answers the two Scryfall calls that the server makes. */
+export const createScryfallStandIn =
+  (cards = CARDS) =>
+  ({method, url, body}) => {
+    const route = `${method} ${url.pathname}`;
+    if (route === 'GET /cards/search') return search(cards, url.searchParams);
+    if (route === 'POST /cards/collection')
+      return collect(cards, JSON.parse(body));
+    return refuse(404, 'No such object.');
+  };

@@ -102,7 +102,8 @@ export function flagCard({legalities, copyLimit}, format, copies = 1) {
   }
 }
 
-const total = cards => cards.reduce((sum, card) => sum + card.qty, 0);
+export const countCards = cards =>
+  cards.reduce((sum, card) => sum + card.qty, 0);
 
 function sizeProblems(format, mainCount, sideCount) {
   const {size, isExactSize, sideboard} = FORMAT_RULES[format];
@@ -136,8 +137,8 @@ export function checkDeck({format, cards}) {
     flagged.filter(card => card.flag?.isProblem).map(card => card.name),
   );
 
-  const mainCount = total(cards.filter(card => card.board === 'main'));
-  const sideCount = total(cards) - mainCount;
+  const mainCount = countCards(cards.filter(card => card.board === 'main'));
+  const sideCount = countCards(cards) - mainCount;
   const ofSize = sizeProblems(format, mainCount, sideCount);
   const cardChecks = [`the ${listName} card pool and bans`, 'copy limits'];
 

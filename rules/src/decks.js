@@ -4,6 +4,7 @@ import {findFormat, MAGIC_FORMATS} from './gameSystems.js';
 
 export const DECKS_PER_USER = 100;
 export const ENTRIES_PER_DECK = 300;
+export const TOO_MANY_ENTRIES = `A deck can list ${ENTRIES_PER_DECK} different cards.`;
 export const CARD_QUANTITY = {min: 0, max: 250};
 
 export const BOARDS = {main: {label: 'Main board'}, side: {label: 'Sideboard'}};
@@ -30,10 +31,7 @@ export const deckSchema = object({
   cards: array(entrySchema)
     .typeError('Cards must be a list.')
     .nonNullable('Cards must be a list.')
-    .max(
-      ENTRIES_PER_DECK,
-      `A deck can list ${ENTRIES_PER_DECK} different cards.`,
-    ),
+    .max(ENTRIES_PER_DECK, TOO_MANY_ENTRIES),
 });
 
 export const deckChangesSchema = deckSchema.partial();

@@ -1,0 +1,21 @@
+import Text from '../../components/Text';
+
+// {2}{G}{G} reads as 2GG. A symbol of several parts keeps its brackets: 1(W/U).
+const plainCost = cost =>
+  cost.replace(/\{(\w+)\}/g, '$1').replace(/\{(.+?)\}/g, '($1)');
+
+/** A card's cost and type, and what the deck's format has to say about it. */
+export default function CardFacts({card, flag}) {
+  return (
+    <>
+      <Text variant="small" tone="quiet">
+        {[plainCost(card.manaCost), card.typeLine].filter(Boolean).join(' · ')}
+      </Text>
+      {flag && (
+        <Text variant="label" tone={flag.isProblem ? 'error' : 'warning'}>
+          {flag.message}
+        </Text>
+      )}
+    </>
+  );
+}
