@@ -10,11 +10,6 @@ import TownSuggestions from '../TownSuggestions';
 import {PLACE_KIND_ICONS} from './placeKinds';
 import {useRecentPlaces} from './useRecentPlaces';
 
-const whyNotLocated = ({code}) =>
-  code === 'denied'
-    ? 'Location is turned off for Tablemoot. Type the address instead.'
-    : 'Your location could not be found. Try again, or type the address.';
-
 export default function FindPlace({
   address,
   onType,
@@ -48,7 +43,10 @@ export default function FindPlace({
         onPress={() => locating.mutate(null, {onSuccess: onLocated})}
       />
       {locating.error && (
-        <Banner tone="warning" text={whyNotLocated(locating.error)} />
+        <Banner
+          tone="warning"
+          text={`${locating.error.message} Type the address instead.`}
+        />
       )}
       {places.length > 0 && (
         <Field label="Recent places">

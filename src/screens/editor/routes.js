@@ -1,1 +1,3 @@
-export default [];
+import EventEditor from './EventEditor';
+
+export default [{name: 'EventEditor', component: EventEditor}];
