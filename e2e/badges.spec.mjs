@@ -1,8 +1,32 @@
 import {BADGE_CATEGORIES} from '@tablemoot/rules/badges';
+import {sampleEvent} from '../dev/samples.mjs';
 import {recordActions} from '../server/src/badges/recordActions.js';
+import {shiftEvent} from '../server/test/support/timeTravel.js';
 import {expect, test} from './support/test.mjs';
 
 const badge = (phone, name) => phone.getByRole('img', {name});
+
+test('acceptance check 10: the bronze hosting badge shows once a first event completes', async ({
+  openPhone,
+  signUp,
+  server,
+}) => {
+  const ada = await signUp('Ada Quill');
+  const event = await ada.post(
+    '/api/events',
+    sampleEvent({visibility: 'private'}),
+  );
+  const phone = await openPhone({person: ada});
+  await phone.tab('Profile').click();
+  await expect(badge(phone, 'Hosting badge: Not yet')).toBeVisible();
+
+  await shiftEvent(server.db, event.id, 'end');
+
+  await expect(
+    badge(phone, 'Hosting badge: Bronze. 1 of 5 for Silver'),
+  ).toBeVisible();
+  await phone.review('badges-first');
+});
 
 test('the grid shows each best medal and the way to the next, offline too', async ({
   openPhone,
