@@ -1,6 +1,6 @@
+import {findVisibleMessage} from '../chat/history.js';
 import {findVisibleEvent} from '../events/access.js';
 import {raw} from '../platform/database.js';
-import {notFound} from '../platform/errors.js';
 import {findPlayer} from '../users/players.js';
 
 /** Each gives `{authorId, excerpt}`, or 404 unless the viewer can see the thing. */
@@ -18,7 +18,8 @@ export const SUBJECT_FINDERS = {
     };
   },
 
-  async message() {
-    throw notFound('message');
+  async message(db, id, {userId}) {
+    const message = await findVisibleMessage(db, id, userId);
+    return {authorId: message.senderId, excerpt: message.body};
   },
 };

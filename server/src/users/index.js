@@ -18,7 +18,7 @@ export default {
     });
 
     app.delete('/api/me', async (request, reply) => {
-      await db.transaction(tx => deleteAccount(tx, request.user.id, features));
+      await deleteAccount(db, request.user.id, features);
       return reply.status(204).send();
     });
 

@@ -21,10 +21,6 @@ export default function EditProfile({navigation}) {
     onSuccess: () => setSaved(true),
   });
 
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
-
   usePreventRemove(form.dirty && !isSaved, async ({data}) => {
     const isSure = await confirm({
       title: 'Discard your changes?',
@@ -35,6 +31,10 @@ export default function EditProfile({navigation}) {
     });
     if (isSure) navigation.dispatch(data.action);
   });
+
+  useEffect(() => {
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
 
   return (
     <Screen
