@@ -34,11 +34,8 @@ export function drawOrder(items, starters, randomUint32) {
   return [first, ...shuffle(rest, randomUint32)];
 }
 
-/** At most `count` teams, none empty, whose sizes differ by one at most. */
-export function drawTeams(items, count, randomUint32) {
-  const order = shuffle(items, randomUint32);
-  const length = Math.min(count, items.length);
-  return Array.from({length}, (_, team) =>
-    order.filter((_item, place) => place % length === team),
+/** Deals a drawn order round `count` teams, whose sizes differ by one at most. */
+export const dealTeams = (order, count) =>
+  Array.from({length: count}, (_, team) =>
+    order.filter((_item, place) => place % count === team),
   );
-}

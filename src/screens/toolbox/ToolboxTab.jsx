@@ -1,5 +1,10 @@
 import TabScreen from '../../components/TabScreen';
+import ToolTiles from './tiles/ToolTiles';
 
 export default function ToolboxTab() {
-  return <TabScreen />;
+  return (
+    <TabScreen worksOffline title="Toolbox">
+      <ToolTiles />
+    </TabScreen>
+  );
 }

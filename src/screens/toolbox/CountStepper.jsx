@@ -1,0 +1,28 @@
+import MinusIcon from 'react-native-heroicons/outline/MinusIcon';
+import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
+import IconButton from '../../components/IconButton';
+import Row from '../../components/Row';
+import Text from '../../components/Text';
+
+/** "3 teams" between two buttons. Each step acts at once, so it cannot be typed. */
+export default function CountStepper({noun, value, min, max, onChange}) {
+  return (
+    <Row spread>
+      <IconButton
+        icon={MinusIcon}
+        label={`Fewer ${noun}`}
+        disabled={value <= min}
+        onPress={() => onChange(value - 1)}
+      />
+      <Text variant="heading" aria-live="polite">
+        {value} {noun}
+      </Text>
+      <IconButton
+        icon={PlusIcon}
+        label={`More ${noun}`}
+        disabled={value >= max}
+        onPress={() => onChange(value + 1)}
+      />
+    </Row>
+  );
+}

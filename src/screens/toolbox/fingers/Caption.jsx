@@ -1,0 +1,69 @@
+import {useIsFocused} from '@react-navigation/native';
+import {StatusBar, StyleSheet} from 'react-native';
+import Column from '../../../components/Column';
+import {colors, radii, spacing, TOUCH_SIZE} from '../../../theme';
+import Lettering, {sizeToFit} from '../Lettering';
+import Pop from '../picker/Pop';
+import {describeDraw, headlineOf, joinFacts} from '../wording';
+import {clearestStrip} from './geometry';
+import {useStageLayout} from './useStageLayout';
+import {floodOf} from './verdict';
+
+const ROOM_NEEDED = 104;
+
+/** The result in words: large where the marks leave room, and otherwise in the top bar. */
+export default function Caption({result, drawnAt, marks, size}) {
+  const layout = useStageLayout();
+  const isFocused = useIsFocused();
+  const [headline, detail] = headlineOf(result);
+  const color = floodOf(result)?.text ?? colors.white;
+  const strip = clearestStrip(
+    marks.filter(mark => mark.scale > 0).map(mark => mark.seat),
+    {top: layout.top, bottom: layout.aboveDock(1), margin: size * 0.75},
+  );
+  const hasRoom = strip.height >= ROOM_NEEDED;
+
+  return (
+    <Column
+      centred
+      accessible
+      role="alert"
+      testID="picker-result"
+      aria-label={describeDraw(result)}
+      style={[
+        styles.caption,
+        hasRoom ? strip : {top: layout.barTop, height: TOUCH_SIZE},
+      ]}>
+      {isFocused && color !== colors.white && (
+        <StatusBar barStyle="dark-content" />
+      )}
+      <Pop style={!hasRoom && styles.pill}>
+        <Lettering
+          align="center"
+          color={hasRoom ? color : colors.white}
+          size={sizeToFit(headline, layout.width - 2 * spacing.lg, {
+            min: 18,
+            max: hasRoom ? Math.min(76, strip.height * 0.5) : 18,
+          })}>
+          {headline}
+        </Lettering>
+        <Lettering
+          align="center"
+          color={hasRoom ? color : colors.quietOnNavy}
+          size={hasRoom ? 22 : 12}>
+          {joinFacts(detail, drawnAt)}
+        </Lettering>
+      </Pop>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: {position: 'absolute', left: 0, right: 0, pointerEvents: 'none'},
+  pill: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.navy,
+  },
+});

@@ -1,0 +1,79 @@
+import {useEffect} from 'react';
+import {StyleSheet} from 'react-native';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+import Column from '../../../components/Column';
+import {radii} from '../../../theme';
+import Lettering from '../Lettering';
+import {RING_SIZE} from './useStageLayout';
+
+const BAND = 25;
+const CORE = RING_SIZE - 2 * BAND - 14;
+const BEARINGS = [0, 90, 180, 270];
+
+// As on dice, a dot tells 6 from 9 when they are upside down.
+const dotted = label => (/^[69]$/.test(label) ? `${label}.` : label);
+
+/** A finger hides the middle, so the label also circles it, facing every seat in turn. */
+export default function RingFace({paint, label}) {
+  const turn = useSharedValue(0);
+  useEffect(() => {
+    turn.set(
+      withRepeat(
+        withTiming(360, {duration: 14_000, easing: Easing.linear}),
+        -1,
+      ),
+    );
+  }, [turn]);
+  const orbit = useAnimatedStyle(() => ({
+    transform: [{rotate: `${turn.get()}deg`}],
+  }));
+
+  return (
+    <Column centred>
+      <Column centred style={[styles.band, {borderColor: paint.fill}]}>
+        <Column centred style={[styles.core, {backgroundColor: paint.fill}]}>
+          <Lettering size={label.length > 2 ? 24 : 34} color={paint.text}>
+            {label}
+          </Lettering>
+        </Column>
+      </Column>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.orbit, orbit]}>
+        {BEARINGS.map(bearing => (
+          <Lettering
+            key={bearing}
+            size={17}
+            color={paint.text}
+            style={[
+              styles.label,
+              {
+                transform: [
+                  {rotate: `${bearing}deg`},
+                  {translateY: (BAND - RING_SIZE) / 2},
+                ],
+              },
+            ]}>
+            {dotted(label)}
+          </Lettering>
+        ))}
+      </Animated.View>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  band: {
+    width: RING_SIZE,
+    height: RING_SIZE,
+    borderWidth: BAND,
+    borderRadius: RING_SIZE / 2,
+  },
+  core: {width: CORE, height: CORE, borderRadius: radii.pill},
+  orbit: {alignItems: 'center', justifyContent: 'center'},
+  label: {position: 'absolute'},
+});

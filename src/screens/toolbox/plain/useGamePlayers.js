@@ -1,0 +1,19 @@
+import {useMemo} from 'react';
+import {useSelector} from 'react-redux';
+import {findPlayer} from '../../../store/toolbox/player';
+import {selectPlaying, selectRoster} from '../../../store/toolbox/roster';
+
+/**
+ * A game keeps the people it began with, whatever becomes of the roster, but
+ * shows their latest names and colours. Before it begins, it is the roster.
+ */
+export function useGamePlayers({players}) {
+  const roster = useSelector(selectRoster).players;
+  const playing = useSelector(selectPlaying);
+  return useMemo(
+    () =>
+      players?.map(player => findPlayer(roster, player.id) ?? player) ??
+      playing,
+    [players, roster, playing],
+  );
+}
