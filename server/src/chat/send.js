@@ -1,6 +1,7 @@
 import {MESSAGES_A_MINUTE} from '@tablemoot/rules/chat';
 import {sql} from '../platform/database.js';
 import {tooMany} from '../platform/errors.js';
+import {jobCall} from '../platform/jobs.js';
 import {AUDIENCE, requireRoom} from './access.js';
 import {MESSAGE} from './history.js';
 
@@ -31,7 +32,7 @@ const insertMessage = (db, senderId, {roomId, body, clientId}) =>
       (SELECT blocker_id FROM blocks WHERE blocked_id = ${senderId}
         INTERSECT SELECT user_id FROM audience)) AS shut_out
     FROM message JOIN users sender ON sender.id = message.sender_id,
-      graphile_worker.add_job('announceMessages', json_build_object('roomId', message.room_id))`);
+      ${jobCall('announceMessages', {roomId})}`);
 
 /**
  * Gives `{message, shutOut}`, the second being the users who lost access or
