@@ -1,1 +1,3 @@
-export default [];
+import EventDetail from './EventDetail';
+
+export default [{name: 'Event', component: EventDetail, path: 'e/:id'}];

@@ -1,0 +1,81 @@
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+import ShareIcon from 'react-native-heroicons/outline/ShareIcon';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import BackButton from '../../components/BackButton';
+import Header from '../../components/Header';
+import IconButton from '../../components/IconButton';
+import Page from '../../components/Page';
+import SegmentedTabs from '../../components/SegmentedTabs';
+import {gameSystemColors, spacing} from '../../theme';
+import Capsule, {CAPSULE_HEIGHT} from './Capsule';
+import ChatTab from './ChatTab';
+import DetailsTab from './DetailsTab';
+import HostActions from './host/HostActions';
+import HostSheets from './host/HostSheets';
+import GuestsSheet from './seat/GuestsSheet';
+import SeatActions from './seat/SeatActions';
+import {useMySeat} from './seat/useMySeat';
+import ShareEventSheet from './ShareEventSheet';
+import {useSheets} from './useSheets';
+
+const TABS = [
+  {value: 'details', label: 'Details'},
+  {value: 'chat', label: 'Chat'},
+];
+// How far the banner reaches down behind the cards.
+const BANNER_DEPTH = 140;
+
+export default function EventPage({event, invite}) {
+  const [tab, setTab] = useState('details');
+  const sheets = useSheets();
+  const seat = useMySeat(event, invite);
+  const bottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
+  const showsDetails = tab === 'details';
+  const mayChat = event.isHost || Boolean(event.myRegistration);
+
+  return (
+    <Page clearance={bottom + CAPSULE_HEIGHT}>
+      <Header
+        left={<BackButton />}
+        centre={<SegmentedTabs options={TABS} value={tab} onChange={setTab} />}
+        right={
+          <IconButton
+            icon={ShareIcon}
+            label="Share"
+            onPress={() => sheets.open('share')}
+          />
+        }
+        style={[
+          {backgroundColor: gameSystemColors[event.gameSystem].color},
+          showsDetails && styles.banner,
+        ]}
+      />
+      {showsDetails ? (
+        <DetailsTab
+          {...{event, invite, seat, sheets}}
+          style={styles.overBanner}
+        />
+      ) : (
+        <ChatTab eventId={event.id} mayChat={mayChat} />
+      )}
+      {(showsDetails || !mayChat) && (
+        <Capsule bottom={bottom}>
+          {event.isHost ? (
+            <HostActions {...{event, sheets}} />
+          ) : (
+            <SeatActions {...{event, seat, sheets}} />
+          )}
+        </Capsule>
+      )}
+      <ShareEventSheet {...{event, invite}} {...sheets.propsOf('share')} />
+      <GuestsSheet {...{event, seat}} {...sheets.propsOf('guests')} />
+      {event.isHost && <HostSheets {...{event, sheets}} />}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {paddingBottom: spacing.sm + BANNER_DEPTH},
+  overBanner: {marginTop: -BANNER_DEPTH},
+});

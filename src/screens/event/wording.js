@@ -1,0 +1,30 @@
+import {countOf} from '@tablemoot/rules/text';
+
+export const nameOfParty = ({user, name}) =>
+  user?.displayName ?? name ?? 'Former player';
+
+export const nameOfTable = ({index, game}) =>
+  game ? `Table ${index + 1}: ${game.name}` : `Table ${index + 1}`;
+
+/** One name for each seat that the parties take. */
+export const namesOfPlayers = parties =>
+  parties.flatMap(party => [
+    nameOfParty(party),
+    ...Array.from(
+      {length: party.guests},
+      (_, index) => `${nameOfParty(party)} +${index + 1}`,
+    ),
+  ]);
+
+export const describeGuests = guests =>
+  guests > 0 ? `With ${countOf(guests, 'guest')}` : null;
+
+export function describeVacancy({playerLimit, goingCount, waitlistCount}) {
+  if (goingCount < playerLimit)
+    return `${countOf(playerLimit - goingCount, 'seat')} left`;
+  return waitlistCount > 0 ? `Full, ${waitlistCount} waiting` : 'Full';
+}
+
+export const joinFacts = (...facts) => facts.filter(Boolean).join(' · ');
+
+export const ENDINGS = {cancelled: 'Cancelled', completed: 'Finished'};
