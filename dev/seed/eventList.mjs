@@ -45,6 +45,8 @@ const WUERFEL = venue(
 );
 const LOFT = venue('Hex Loft', '212 W 14th St, New York', 40.7388, -74.0005);
 
+const [CATAN, AZUL, WINGSPAN] = [13, 230802, 266192];
+
 // `when` is days from now, then the start and end on the venue's clock.
 export const SEED_EVENTS = [
   {
@@ -55,6 +57,8 @@ export const SEED_EVENTS = [
     playerLimit: 12,
     maxGuests: 1,
     players: ['mei', 'tomas', 'sam', 'noor', 'basic'],
+    gameIds: [CATAN, AZUL, WINGSPAN],
+    bringItems: ['Crisps and dips', 'A second copy of Azul', 'Name stickers'],
     notes:
       'Never played anything since Monopoly? This is your night. We teach every game from scratch.\nLook for the amber tablecloth.',
   },
@@ -67,7 +71,8 @@ export const SEED_EVENTS = [
     when: [2, '19:00', '23:00'],
     location: LANTERN,
     playerLimit: 16,
-    players: ['free', 'ingrid', 'sam', 'pro'],
+    players: ['free', 'ingrid', 'sam', 'pro', 'noor', 'tomas'],
+    tableSize: 4,
     rulesText: 'Precons and upgraded precons. Proxies are welcome.',
   },
   {
@@ -103,6 +108,8 @@ export const SEED_EVENTS = [
     gameSystem: 'warhammer40k',
     format: 'Strike Force',
     structure: 'round_robin',
+    rounds: 3,
+    points: 2000,
     difficulty: 'advanced',
     when: [9, '10:00', '18:00'],
     location: FOUNDRY,
@@ -135,6 +142,7 @@ export const SEED_EVENTS = [
     ),
     playerLimit: 4,
     players: ['basic', 'free'],
+    bringItems: ['Dessert', 'A folding chair'],
   },
   {
     host: 'sam',

@@ -53,6 +53,18 @@ async function chooseTimezone(tx, before, {location, timezone}, isZoneSent) {
     : before.timezone;
 }
 
+/** A time that the host left alone keeps its stored instant. */
+function reschedule(event, asked) {
+  const schedule = resolveSchedule(asked);
+  const keeps = field =>
+    schedule.timezone === event.timezone && schedule[field] === event[field];
+  return {
+    ...schedule,
+    startsAt: (keeps('localStart') ? event : schedule).startsAt,
+    endsAt: (keeps('localEnd') ? event : schedule).endsAt,
+  };
+}
+
 async function checkEdit(tx, event, after) {
   // A host who has since downgraded may keep or lower a high limit.
   if (after.playerLimit > event.playerLimit)
@@ -111,7 +123,7 @@ export async function editEvent(tx, eventId, userId, changes = {}) {
     asked,
     'timezone' in changes,
   );
-  const schedule = resolveSchedule({...asked, timezone});
+  const schedule = reschedule(event, {...asked, timezone});
   const town = await nearestPlace(tx, publicPoint(asked.location));
   const after = editableOf({
     ...asked,

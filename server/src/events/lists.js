@@ -30,7 +30,8 @@ export function listGroupEvents(db, groupId, userId, query = {}) {
   return pageOfCards(db, selection, query, SOONEST_FIRST);
 }
 
-function idsFor(userId, role) {
+/** SQL for the events in which a user has one role or, with none named, any. */
+export function idsOfMyEvents(userId, role) {
   const hosted = sql`SELECT id FROM events WHERE host_id = ${userId}`;
   const joined = (...statuses) => sql`
     SELECT event_id FROM registrations WHERE user_id = ${userId} AND status = ANY(${statuses})`;
@@ -46,7 +47,7 @@ function idsFor(userId, role) {
 export function listMyEvents(db, userId, role, query) {
   const isPast = role === 'past';
   const selection = sql`${selectEvents(userId)}
-    WHERE e.id IN (${idsFor(userId, role)}) AND (e.status <> 'scheduled') = ${isPast}
+    WHERE e.id IN (${idsOfMyEvents(userId, role)}) AND (e.status <> 'scheduled') = ${isPast}
       ${role === 'going' ? sql`AND e.host_id <> ${userId}` : empty}`;
   return pageOfCards(
     db,
