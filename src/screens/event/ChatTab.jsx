@@ -2,15 +2,12 @@ import LockClosedIcon from 'react-native-heroicons/outline/LockClosedIcon';
 import Column from '../../components/Column';
 import EmptyState from '../../components/EmptyState';
 import OfflineNotice from '../../components/OfflineNotice';
-import ChatRoom from '../chat/ChatRoom';
 
-export default function ChatTab({eventId, mayChat}) {
+export default function ChatTab({mayChat}) {
   return (
     <Column fill>
       <OfflineNotice />
-      {mayChat ? (
-        <ChatRoom kind="event" id={eventId} />
-      ) : (
+      {mayChat ? null : (
         <EmptyState
           icon={LockClosedIcon}
           title="Chat is for the players"
