@@ -1,5 +1,7 @@
 import {lowestTierAllowing, tierAllows, TIERS} from '@tablemoot/rules/tiers';
 
+const FOREIGN_KEY_VIOLATION = '23503';
+
 /** A "no" whose message is written for the person who asked. */
 export class Refusal extends Error {
   constructor(status, code, message, details) {
@@ -45,6 +47,8 @@ export function requirePerk(tier, {perk, amount, subject}) {
 /** Gives any failure the one shape that HTTP and sockets answer with. */
 export function toRefusal(error, log) {
   if (error instanceof Refusal) return error;
+  if (error.code === FOREIGN_KEY_VIOLATION)
+    return conflict('deleted', 'Something that this needs was just deleted.');
   log.error({err: error}, 'unexpected failure');
   return new Refusal(
     500,
