@@ -108,11 +108,15 @@ test('the host lays a table with a game, and a player sits at it', async ({
   await expect(player.text('Ada, Bo')).toBeVisible();
   await reviewCard(player, 'Tables', 'event-table');
 
-  await player.button('Who goes first at table 1?').click();
-  await expect(player.heading('Tables')).toBeHidden();
-  await expect(player.text('Ada').first()).toBeVisible();
+  await player.button(/^Table 1/).click();
+  await player.review('event-table-menu');
+  await answer(player, 'Table 1: Wingspan', 'Who goes first?');
+  await expect(player.getByRole('checkbox')).toHaveText(['Ada', 'Bo']);
 
-  await host.button('Edit table 1').click();
+  await host.button(/^Table 1/).click();
+  await answer(host, 'Table 1: Wingspan', 'Get up from this table');
+  await host.button(/^Table 1.*1 of 3 seats/).click();
+  await answer(host, 'Table 1: Wingspan', 'Edit table');
   await answer(host, 'Table 1', 'Remove table');
   await expect(host.heading('Tables')).toBeHidden();
 });
@@ -131,8 +135,8 @@ test('the host seats 29 players evenly', async ({signUp, openPhone}) => {
   await expect(host.text('5 tables of 4 and 3 tables of 3')).toBeVisible();
   await host.review('event-seating');
   await answer(host, 'Seat everyone evenly', 'Seat 29 players');
-  await expect(host.text('4 / 4')).toHaveCount(5);
-  await expect(host.text('3 / 4')).toHaveCount(3);
+  await expect(host.text('4 of 4 seats')).toHaveCount(5);
+  await expect(host.text('3 of 4 seats')).toHaveCount(3);
   await reviewCard(host, 'Tables', 'event-tables');
 
   await host.button('Show all players').click();
@@ -172,6 +176,6 @@ test('a bring list without Pro opens the plans', async ({
     person,
     path: (await hostInSalem(person)).link,
   });
-  await openHostTool(host, 'Add to the bring list');
+  await openHostTool(host, /^Add to the bring list/);
   await expect(host.text('A bring list needs the Pro plan.')).toBeVisible();
 });

@@ -165,3 +165,24 @@ test('long text folds, a name opens its player, and an event can be reported', a
   await phone.button(name).click();
   await expect(phone.heading(name)).toBeVisible();
 });
+
+test('chat opens with a seat, and the roster fills the first-player picker', async ({
+  openPhone,
+  signUp,
+}) => {
+  const event = await hostInSalem(await signUp('Ada'), {gameIds: [13]});
+  const phone = await openPhone({person: await signUp('Bo'), path: event.link});
+  await reviewCard(phone, 'Games', 'event-games');
+  await phone.tab('Chat').click();
+  await expect(phone.heading('Chat is for the players')).toBeVisible();
+  await phone.review('event-chat-closed');
+  await phone.button('Register').click();
+  await phone.field('Message').fill('Is there parking?');
+  await phone.button('Send').click();
+  await expect(phone.text('Is there parking?')).toBeVisible();
+  await phone.review('event-chat');
+
+  await phone.tab('Details').click();
+  await phone.button('Who goes first?').click();
+  await expect(phone.getByRole('checkbox')).toHaveText(['Ada', 'Bo']);
+});

@@ -149,6 +149,8 @@ export async function editEvent(tx, eventId, userId, changes = {}) {
     ...event,
     ...schedule,
     title: after.title,
+    visibility: after.visibility,
+    placeKind: after.location.kind,
     hasStarted: event.hasStarted && !isStartMoved,
   };
   if (isStartMoved) await setReminder(tx, edited);

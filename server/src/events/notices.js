@@ -6,6 +6,8 @@ import {nameOf} from '../users/people.js';
 import {hasAddress} from './access.js';
 import {momentOf} from './wording.js';
 
+const SHARE_PROMPT = 'Share your address with them from the roster.';
+
 const tell = (tx, event, userIds, notice) =>
   notify(tx, userIds.filter(Boolean), {
     title: event.title,
@@ -27,7 +29,7 @@ export function tellHostOfRegistration(tx, event, user, {status, guests}) {
   const company = guests > 0 ? ` with ${countOf(guests, 'guest')}` : '';
   const prompt =
     status === 'going' && !hasAddress(event, {status, isMember: event.isMember})
-      ? ' Share your address with them from the roster.'
+      ? ` ${SHARE_PROMPT}`
       : '';
   return tellHost(tx, event, user, `${deed}${company}.${prompt}`);
 }
@@ -50,8 +52,8 @@ export const tellHostOfDeparture = (tx, event, user) =>
     event.myStatus === 'going' ? 'is no longer going.' : 'left the waitlist.',
   );
 
-export const tellPromoted = (tx, event, parties) =>
-  tell(
+export async function tellPromoted(tx, event, parties) {
+  await tell(
     tx,
     event,
     parties.map(party => party.userId),
@@ -61,6 +63,20 @@ export const tellPromoted = (tx, event, parties) =>
       body: 'A seat opened up, so you moved off the waitlist and are now going.',
     },
   );
+  const lacking = parties.filter(
+    ({userId, viaGroup}) =>
+      !hasAddress(event, {
+        status: 'going',
+        isMember: viaGroup,
+        isHost: userId === event.hostId,
+      }),
+  );
+  if (lacking.length === 0) return;
+  await tell(tx, event, [event.hostId], {
+    kind: 'registration',
+    body: `${countOf(lacking.length, 'player')} moved off the waitlist. ${SHARE_PROMPT}`,
+  });
+}
 
 const tellParty = body => (tx, event, party) =>
   tell(tx, event, [party.userId], {kind: 'seat_update', body});

@@ -31,7 +31,7 @@ async function promoteWaiting(tx, event) {
   if (!isOpen(event) || event.waitlistCount === 0 || freeSeats(event) === 0)
     return [];
   const candidates = await tx.many(sql`
-    SELECT id, user_id, guests FROM registrations
+    SELECT id, user_id, guests, via_group FROM registrations
     WHERE event_id = ${event.id} AND status = 'waitlist' AND guests < ${freeSeats(event)}
     ORDER BY queue_number`);
   const promoted = [];

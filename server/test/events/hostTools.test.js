@@ -86,6 +86,11 @@ test("a public home's address is shared by the host, and lost on leaving", async
     host.patch(await event.partyPath(cy), {addressShared: true}),
     {status: 409},
   );
+  await host.patch(event.path, {playerLimit: 3});
+  assert.match(
+    (await noticesOf(host, event, 'registration'))[0],
+    /off the waitlist\. Share your address/,
+  );
 });
 
 test('a new link kills the old one, on open sockets too, and players keep access', async () => {

@@ -5,6 +5,7 @@ import OfflineNotice from '../../components/OfflineNotice';
 import PoweredByBgg from '../../components/PoweredByBgg';
 import ReportSheet from '../../components/ReportSheet';
 import ScrollBody from '../../components/ScrollBody';
+import RegistrationDeck from '../decks/RegistrationDeck';
 import AboutCard from './AboutCard';
 import BringListCard from './bring/BringListCard';
 import GamesCard from './GamesCard';
@@ -32,6 +33,7 @@ export default function DetailsTab({event, invite, seat, sheets, style}) {
         <PlayersCard {...{event, sheets}} />
         <WaitlistCard {...{event, sheets}} />
         <PlaceCard event={event} />
+        <RegistrationDeck event={event} />
         <GamesCard event={event} />
         <TablesCard {...{event, sheets}} />
         <BringListCard {...{event, sheets}} />

@@ -13,7 +13,7 @@ import Text from '../../components/Text';
 import {useServices} from '../../context/ServicesContext';
 import {useServerAction} from '../../hooks/useServerAction';
 import {fetchCalendarFile} from '../../services/events';
-import FactTiles from './FactTiles';
+import EventFacts from './EventFacts';
 
 export default function SummaryCard({event, invite}) {
   const navigation = useNavigation();
@@ -41,7 +41,7 @@ export default function SummaryCard({event, invite}) {
             .join('\n')}
         />
       )}
-      <FactTiles event={event} />
+      <EventFacts event={event} />
       <Column>
         {host && (
           <ListRow

@@ -5,29 +5,34 @@ import {GAME_SYSTEM_ICONS} from '../../components/Glyphs';
 import Row from '../../components/Row';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
-import {SurfaceContext} from '../../context/SurfaceContext';
-import {colors, spacing} from '../../theme';
+import {colors, gameSystemColors, spacing} from '../../theme';
 import {joinFacts} from './wording';
 
 /** What is played, written on the banner. */
 export default function SystemLine({event: {gameSystem, format, visibility}}) {
   const Glyph = GAME_SYSTEM_ICONS[gameSystem];
+  const tone = gameSystemColors[gameSystem];
   return (
-    <SurfaceContext value="navy">
-      <Row style={styles.line}>
+    <Row spread style={styles.line}>
+      {/* Its own ground keeps the banner's doodles out from behind the words. */}
+      <Row style={[styles.name, {backgroundColor: tone.color}]}>
         <Glyph size={28} color={colors.white} />
-        <Text variant="bodyStrong" numberOfLines={3} style={styles.name}>
+        <Text
+          variant="bodyStrong"
+          color={colors.white}
+          numberOfLines={3}
+          style={styles.name}>
           {joinFacts(GAME_SYSTEMS[gameSystem].label, format)}
         </Text>
-        {visibility === 'private' && (
-          <Tag icon={LockClosedIcon} text="Private" />
-        )}
       </Row>
-    </SurfaceContext>
+      {visibility === 'private' && (
+        <Tag icon={LockClosedIcon} text="Private" tone={tone} />
+      )}
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
   line: {paddingHorizontal: spacing.xs},
-  name: {flex: 1},
+  name: {flexShrink: 1},
 });

@@ -27,7 +27,10 @@ export default function HostActions({event, sheets}) {
   const opens = name => ({needsServer: true, onPress: () => sheets.open(name)});
   const bringList = tierAllows(tier, 'bringList')
     ? opens('newItem')
-    : {onPress: () => navigation.navigate('Upgrade', BRING_LIST_UPGRADE)};
+    : {
+        subtitle: 'With the Pro plan',
+        onPress: () => navigation.navigate('Upgrade', BRING_LIST_UPGRADE),
+      };
 
   if (event.status !== 'scheduled') {
     return (

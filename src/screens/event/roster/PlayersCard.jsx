@@ -44,7 +44,7 @@ export default function PlayersCard({event, sheets}) {
 
   return (
     <Card
-      title="Going"
+      title={isScheduled ? 'Going' : 'Players'}
       aside={<Tag text={`${event.goingCount} / ${event.playerLimit}`} />}>
       {isManaging && <HostSummary {...{attendees, isLastDay}} />}
       {attendees.length === 0 ? (

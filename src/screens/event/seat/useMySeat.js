@@ -6,6 +6,8 @@ import {useServerAction} from '../../../hooks/useServerAction';
 import {leaveEvent, register} from '../../../services/events';
 import {usePhase} from '../usePhase';
 
+const OUTDATED = [['event'], ['chat']];
+
 /** What leaving would cost that registering again would not win back. */
 function costsOfLeaving({myRegistration, waitlist}, {isOpen, losesAccess}) {
   const isGoing = myRegistration.status === 'going';
@@ -32,12 +34,12 @@ export function useMySeat(event, invite) {
   const joining = useServerAction(
     guests => register(event.id, {guests, invite}),
     {
-      refreshes: [['event']],
+      refreshes: OUTDATED,
       onSuccess: () => haptics.success(),
     },
   );
   const leaving = useServerAction(() => leaveEvent(event.id, invite), {
-    refreshes: [['event']],
+    refreshes: OUTDATED,
     onSuccess() {
       showToast('You left the event');
       if (losesAccess && navigation.isFocused()) navigation.goBack();

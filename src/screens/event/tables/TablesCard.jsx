@@ -7,7 +7,8 @@ import IconButton from '../../../components/IconButton';
 import Text from '../../../components/Text';
 import FoldedList from '../FoldedList';
 import {partiesAt} from './occupancy';
-import TableTile from './TableTile';
+import TableMenu from './TableMenu';
+import TableRow from './TableRow';
 
 export default function TablesCard({event, sheets}) {
   if (event.tables.length === 0) return null;
@@ -41,15 +42,10 @@ export default function TablesCard({event, sheets}) {
         </Text>
       )}
       <FoldedList
-        gap="sm"
+        gap="md"
         items={event.tables}
         plural="tables"
-        renderItem={table => (
-          <TableTile
-            {...{event, table}}
-            onEdit={isManaging && (() => sheets.open('table', table))}
-          />
-        )}
+        renderItem={table => <TableRow {...{event, table, sheets}} />}
       />
       {isManaging && standing > 0 && (
         <Button
@@ -59,6 +55,7 @@ export default function TablesCard({event, sheets}) {
           onPress={() => sheets.open('seating')}
         />
       )}
+      <TableMenu {...{event, sheets}} />
     </Card>
   );
 }
