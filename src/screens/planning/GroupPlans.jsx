@@ -1,0 +1,76 @@
+import {useNavigation} from '@react-navigation/native';
+import {isAdmin} from '@tablemoot/rules/groups';
+import {countOf} from '@tablemoot/rules/text';
+import {lowestTierAllowing, tierAllows, TIERS} from '@tablemoot/rules/tiers';
+import {useQuery} from '@tanstack/react-query';
+import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import ListRow from '../../components/ListRow';
+import QueryFallback from '../../components/QueryFallback';
+import Skeleton from '../../components/Skeleton';
+import Text from '../../components/Text';
+import {useAccount} from '../../hooks/useAccount';
+import {usePagedQuery} from '../../hooks/usePagedQuery';
+import {groupQuery} from '../../services/groups';
+import {groupPlansQuery} from '../../services/planning';
+import PlanStatus from './PlanStatus';
+import ShowMore from './ShowMore';
+import {useDateName} from './useDateName';
+
+export default function GroupPlans({groupId}) {
+  const navigation = useNavigation();
+  const {tier} = useAccount();
+  const nameDate = useDateName();
+  const mayOpen = isAdmin(useQuery(groupQuery(groupId)).data?.myRole);
+  const plans = usePagedQuery(groupPlansQuery(groupId));
+
+  function startPlan() {
+    const perk = 'planning';
+    if (tierAllows(tier, perk))
+      return navigation.navigate('PlanEditor', {groupId});
+    const requiredTier = lowestTierAllowing(perk);
+    const reason = `A planning session needs the ${TIERS[requiredTier].label} plan.`;
+    navigation.navigate('Upgrade', {reason, perk, requiredTier});
+  }
+
+  const summarize = ({finalStart, dateCount, gameCount}) =>
+    finalStart
+      ? nameDate(finalStart)
+      : `${countOf(dateCount, 'date')} · ${countOf(gameCount, 'game')}`;
+
+  return (
+    <Card title="Planning">
+      {!plans.data && (
+        <QueryFallback query={plans} skeleton={<Skeleton count={1} />} />
+      )}
+      {plans.data?.length === 0 && (
+        <Text variant="small" tone="quiet">
+          {mayOpen
+            ? 'Offer a few dates and games, and let the group vote.'
+            : 'When an admin opens a plan, you vote on its dates and games here.'}
+        </Text>
+      )}
+      {plans.data?.map(plan => (
+        <ListRow
+          bare
+          key={plan.id}
+          title={plan.title}
+          subtitle={summarize(plan)}
+          trailing={<PlanStatus plan={plan} />}
+          onPress={() => navigation.navigate('Plan', {id: plan.id})}
+        />
+      ))}
+      <ShowMore query={plans} title="More plans" />
+      {mayOpen && (
+        <Button
+          needsServer
+          variant="secondary"
+          icon={PlusIcon}
+          title="Plan a night"
+          onPress={startPlan}
+        />
+      )}
+    </Card>
+  );
+}
