@@ -1,21 +1,12 @@
-import {
-  groupInviteSchema,
-  groupSchema,
-  groupSearchSchema,
-  memberListSchema,
-} from '@tablemoot/rules/groups';
+import {groupSchema, groupSearchSchema} from '@tablemoot/rules/groups';
+import {listGroupEvents} from '../events/lists.js';
+import {forbidden} from '../platform/errors.js';
 import {createOnce} from '../platform/idempotency.js';
 import {readCursor} from '../platform/paging.js';
 import {parse} from '../platform/validation.js';
-import {joinByInvite, joinGroup} from './joining.js';
-import {
-  GROUP_CURSOR,
-  listMembers,
-  listMyGroups,
-  MEMBER_CURSOR,
-  searchGroups,
-} from './lists.js';
-import {lockGroupAsAdmin, requireAdmin, requireMember} from './membership.js';
+import {deleteGroup} from './leaving.js';
+import {GROUP_CURSOR, listMyGroups, searchGroups} from './lists.js';
+import {lockGroupAsAdmin, requireMember} from './membership.js';
 import {presentInvite, readGroup} from './present.js';
 import {createGroup, replaceInviteCode, updateGroup} from './settings.js';
 
@@ -64,19 +55,17 @@ export function groupRoutes(app, context) {
     presentInvite(settings, await asAdmin(request, replaceInviteCode)),
   );
 
-  app.post('/api/groups/join', ({body, user}) => {
-    const {inviteCode} = parse(groupInviteSchema, body);
-    return db.transaction(tx => joinByInvite(tx, inviteCode, user));
+  app.delete('/api/groups/:id', async (request, reply) => {
+    await asAdmin(request, (tx, group) => {
+      if (group.myRole !== 'owner')
+        throw forbidden('Only its owner can delete a group.');
+      return deleteGroup(tx, group);
+    });
+    reply.status(204);
   });
 
-  app.put('/api/groups/:id/membership', ({params, user}) =>
-    db.transaction(tx => joinGroup(tx, params.id, user)),
-  );
-
-  app.get('/api/groups/:id/members', async ({params, query, user}) => {
-    const {status} = parse(memberListSchema, query);
-    const role = await requireMember(db, params.id, user.id);
-    if (status !== 'active') requireAdmin(role);
-    return listMembers(db, params.id, status, readCursor(query, MEMBER_CURSOR));
+  app.get('/api/groups/:id/events', async ({params, query, user}) => {
+    await requireMember(db, params.id, user.id);
+    return listGroupEvents(db, params.id, user.id, query);
   });
 }

@@ -1,0 +1,65 @@
+import {useNavigation} from '@react-navigation/native';
+import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import EventCard from '../../components/EventCard';
+import QueryFallback from '../../components/QueryFallback';
+import Row from '../../components/Row';
+import Skeleton from '../../components/Skeleton';
+import Text from '../../components/Text';
+import {usePagedQuery} from '../../hooks/usePagedQuery';
+import {useRefreshOnFocus} from '../../hooks/useRefreshOnFocus';
+import {groupEventsQuery} from '../../services/groups';
+import SeeAllButton from './SeeAllButton';
+
+const EVENTS_SHOWN = 2;
+
+export default function UpcomingEvents({groupId}) {
+  const navigation = useNavigation();
+  const query = usePagedQuery(groupEventsQuery(groupId));
+  useRefreshOnFocus(query);
+  const events = query.data;
+  const hostButton = (
+    <Button
+      variant="secondary"
+      icon={PlusIcon}
+      title="Host an event"
+      onPress={() => navigation.navigate('EventEditor', {groupId})}
+    />
+  );
+
+  if (!events?.length) {
+    return (
+      <Card title="Upcoming events">
+        {events ? (
+          <Text variant="small" tone="quiet">
+            Nothing on the calendar yet. Any member can host.
+          </Text>
+        ) : (
+          <QueryFallback query={query} skeleton={<Skeleton count={1} />} />
+        )}
+        {hostButton}
+      </Card>
+    );
+  }
+
+  return (
+    <>
+      <Row spread>
+        <Text role="heading" variant="heading">
+          Upcoming events
+        </Text>
+        {events.length > EVENTS_SHOWN && (
+          <SeeAllButton
+            things="events"
+            onPress={() => navigation.navigate('GroupEvents', {id: groupId})}
+          />
+        )}
+      </Row>
+      {events.slice(0, EVENTS_SHOWN).map(event => (
+        <EventCard key={event.id} event={event} />
+      ))}
+      {hostButton}
+    </>
+  );
+}
