@@ -22,3 +22,9 @@ export async function noticesOf(person, kind = 'group') {
 
 export const signUpAll = (server, names, options) =>
   Promise.all(names.map(name => server.signUp(name, options)));
+
+/** Each listed person as "Ada: owner". */
+export async function rosterOf(viewer, group, status = 'active') {
+  const {items} = await viewer.get(`${group.path}/members?status=${status}`);
+  return items.map(({displayName, role}) => `${displayName}: ${role}`);
+}

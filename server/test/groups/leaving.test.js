@@ -1,0 +1,94 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {sampleEvent} from '../../../dev/samples.mjs';
+import {startTestServer} from '../support/testServer.js';
+import {act, formGroup, noticesOf, rosterOf, signUpAll} from './support.js';
+
+const server = await startTestServer();
+
+async function setUp(fields) {
+  const [ada, bo, cy] = await signUpAll(server, ['Ada', 'Bo', 'Cy']);
+  const group = await formGroup(ada, [bo, cy], fields);
+  async function hostEvent(host, eventFields) {
+    const {id} = await host.post('/api/events', sampleEvent({groupId: group.id, visibility: 'private', ...eventFields}));
+    return {id, path: `/api/events/${id}`};
+  }
+  return {ada, bo, cy, group, hostEvent};
+}
+
+const WAYS_OUT = {
+  leaving: ({bo, group}) => bo.delete(`${group.path}/membership`),
+  removal: ({ada, bo, group}) => act(ada, group, 'remove', bo),
+  'a ban': ({ada, bo, group}) => act(ada, group, 'ban', bo),
+};
+
+for (const [way, goOut] of Object.entries(WAYS_OUT)) {
+  test(`${way} releases the seats that depended on membership, and no others`, async () => {
+    const scene = await setUp();
+    const {ada, bo, cy, hostEvent} = scene;
+    const closed = await hostEvent(ada, {playerLimit: 2});
+    const open = await hostEvent(ada, {visibility: 'public'});
+    for (const [player, event] of [[bo, closed], [cy, closed], [bo, open]])
+      await player.put(`${event.path}/registration`);
+
+    await goOut(scene);
+    await assert.rejects(bo.get(closed.path), {status: 404});
+    assert.equal((await cy.get(closed.path)).myRegistration.status, 'going');
+    assert.equal((await bo.get(open.path)).myRegistration.status, 'going');
+  });
+}
+
+test("a banned member's open socket is told once and hears nothing more", async () => {
+  const {ada, bo, cy, group, hostEvent} = await setUp({joinPolicy: 'open'});
+  const event = await hostEvent(ada);
+  const [banned, staying] = await Promise.all([bo, cy].map(server.connect));
+  await banned.emitWithAck('watch', {type: 'group', id: group.id});
+  await banned.emitWithAck('watch', {type: 'event', id: event.id});
+
+  await act(ada, group, 'ban', bo);
+  for (const {id} of [group, event]) await banned.hears('revoked', record => record.id === id);
+
+  await staying.emitWithAck('watch', {type: 'group', id: group.id});
+  await ada.patch(group.path, {name: 'Quieter Crew'});
+  await staying.hears('changed');
+  const {error} = await banned.emitWithAck('watch', {type: 'group', id: group.id});
+  assert.equal(error.code, 'not_found');
+  assert.deepEqual(banned.heard('changed'), []);
+});
+
+test('a ban holds against the link, search and leaving, until it is lifted', async () => {
+  const {ada, bo, group} = await setUp({name: 'Strict Crew', joinPolicy: 'open'});
+  const membership = `${group.path}/membership`;
+  await act(ada, group, 'promote', bo);
+  await act(ada, group, 'ban', bo);
+
+  await assert.rejects(bo.delete(membership), {status: 404});
+  await assert.rejects(bo.put(membership), {code: 'banned'});
+  await assert.rejects(bo.post('/api/groups/join', group), {code: 'banned'});
+  for (const list of ['/api/groups?q=strict', '/api/me/groups'])
+    assert.deepEqual((await bo.get(list)).items, []);
+  assert.deepEqual(await rosterOf(ada, group, 'banned'), ['Bo: member']);
+
+  await act(ada, group, 'unban', bo);
+  assert.equal((await bo.get(group.path)).myStatus, null);
+  assert.equal((await bo.put(membership)).role, 'member');
+});
+
+test("a departed member's own event leaves the group, and its players keep their seats", async () => {
+  const {ada, bo, cy, group, hostEvent} = await setUp();
+  const event = await hostEvent(bo);
+  await cy.put(`${event.path}/registration`);
+  await act(ada, group, 'ban', bo);
+  assert.deepEqual((await cy.get(`${group.path}/events`)).items, []);
+  assert.equal((await cy.get(event.path)).goingCount, 2);
+});
+
+test('deleting a group tells its members and keeps their events', async () => {
+  const {ada, bo, group, hostEvent} = await setUp();
+  const event = await hostEvent(bo);
+  await ada.delete(group.path);
+  await assert.rejects(bo.get(group.path), {status: 404});
+  assert.deepEqual(await noticesOf(bo), ['The owner deleted this group.']);
+  const {status, groupId} = await bo.get(event.path);
+  assert.deepEqual([status, groupId], ['scheduled', null]);
+});
