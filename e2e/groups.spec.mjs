@@ -4,7 +4,10 @@ import {signInThroughScreens} from './support/signIn.mjs';
 import {expect, test} from './support/test.mjs';
 import {openGroup, openGroupsTab} from './support/groups.mjs';
 
-test('a new account creates, edits and deletes a group', async ({signUp, openPhone}) => {
+test('a new account creates, edits and deletes a group', async ({
+  signUp,
+  openPhone,
+}) => {
   const phone = await openGroupsTab(openPhone, await signUp('Ada Byron'));
   await expect(phone.heading('Gather your table')).toBeVisible();
   await phone.review('groups-empty');
@@ -35,7 +38,10 @@ test('a new account creates, edits and deletes a group', async ({signUp, openPho
   await expect(phone.heading('Gather your table')).toBeVisible();
 });
 
-test("acceptance check 5: a Free owner's second group opens the upgrade screen", async ({signUp, openPhone}) => {
+test("acceptance check 5: a Free owner's second group opens the upgrade screen", async ({
+  signUp,
+  openPhone,
+}) => {
   const ada = await signUp('Ada');
   await formGroup(ada);
   const phone = await openGroupsTab(openPhone, ada);
@@ -44,13 +50,18 @@ test("acceptance check 5: a Free owner's second group opens the upgrade screen",
   await phone.button('Save group').click();
 
   await expect(phone.heading('Plans')).toBeVisible();
-  await expect(phone.text('Owning more than 1 group needs the Basic plan.')).toBeVisible();
+  await expect(
+    phone.text('Owning more than 1 group needs the Basic plan.'),
+  ).toBeVisible();
   expect((await ada.get('/api/me/groups')).items).toHaveLength(1);
   await phone.button('Back').click();
   await expect(phone.field('Name')).toHaveValue('One Too Many');
 });
 
-test('acceptance check 9: an invite link admits a new user until it is regenerated', async ({signUp, openPhone}) => {
+test('acceptance check 9: an invite link admits a new user until it is regenerated', async ({
+  signUp,
+  openPhone,
+}) => {
   const ada = await signUp('Ada');
   const group = await formGroup(ada);
   const path = `/g/${group.inviteCode}`;
@@ -60,7 +71,10 @@ test('acceptance check 9: an invite link admits a new user until it is regenerat
   await signInThroughScreens(newcomer, {newName: 'Bo Newman'});
   await expect(newcomer.heading(group.name)).toBeVisible();
   await expect(owner.text('Bo Newman').first()).toBeVisible();
-  expect((await ada.get(`${group.path}/members`)).items[1]).toMatchObject({displayName: 'Bo Newman', status: 'active'});
+  expect((await ada.get(`${group.path}/members`)).items[1]).toMatchObject({
+    displayName: 'Bo Newman',
+    status: 'active',
+  });
 
   await owner.button('Invite').click();
   await expect(owner.text(group.inviteUrl)).toBeVisible();
@@ -77,7 +91,10 @@ test('acceptance check 9: an invite link admits a new user until it is regenerat
   await expect(latecomer.heading('Gather your table')).toBeVisible();
 });
 
-test('a typed code joins, Free chat explains itself, and a member can leave', async ({signUp, openPhone}) => {
+test('a typed code joins, Free chat explains itself, and a member can leave', async ({
+  signUp,
+  openPhone,
+}) => {
   const group = await formGroup(await signUp('Ada'));
   const phone = await openGroupsTab(openPhone, await signUp('Bo'));
   await phone.button('I have an invite').click();
@@ -97,7 +114,10 @@ test('a typed code joins, Free chat explains itself, and a member can leave', as
   await expect(phone.heading('Gather your table')).toBeVisible();
 });
 
-test('a request, its approval and a ban each reach the open screen', async ({signUp, openPhone}) => {
+test('a request, its approval and a ban each reach the open screen', async ({
+  signUp,
+  openPhone,
+}) => {
   const ada = await signUp('Ada Byron');
   const tag = randomUUID().slice(0, 6);
   const group = await formGroup(ada, [], {
@@ -141,8 +161,13 @@ test('a request, its approval and a ban each reach the open screen', async ({sig
   await expect(owner.heading('Nobody is banned')).toBeVisible();
 });
 
-test('an owner hands the group over in order to leave', async ({signUp, openPhone}) => {
-  const [ada, bo, cy] = await Promise.all(['Ada Byron', 'Bo Diddley', 'Cy Twombly'].map(name => signUp(name)));
+test('an owner hands the group over in order to leave', async ({
+  signUp,
+  openPhone,
+}) => {
+  const [ada, bo, cy] = await Promise.all(
+    ['Ada Byron', 'Bo Diddley', 'Cy Twombly'].map(name => signUp(name)),
+  );
   const group = await formGroup(ada, [bo, cy]);
   await act(ada, group, 'promote', bo);
   const phone = await openGroup(openPhone, ada, group);
@@ -161,7 +186,10 @@ test('an owner hands the group over in order to leave', async ({signUp, openPhon
   await expect(phone.heading('Cy Twombly')).toBeVisible();
 });
 
-test('offline, a group stays readable and its edits are disabled', async ({signUp, openPhone}) => {
+test('offline, a group stays readable and its edits are disabled', async ({
+  signUp,
+  openPhone,
+}) => {
   const ada = await signUp('Ada Byron');
   const group = await formGroup(ada);
   const phone = await openGroup(openPhone, ada, group);

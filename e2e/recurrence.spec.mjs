@@ -6,8 +6,14 @@ import {pickerField, pickPlace, pickTime} from './support/fields.mjs';
 import {openGroup} from './support/groups.mjs';
 import {expect, test} from './support/test.mjs';
 
-test('an admin sets up a weekly night, changes it and stops it', async ({signUp, openPhone}) => {
-  const [ada, bo] = [await signUp('Ada Byron', {tier: 'basic'}), await signUp('Bo Diddley')];
+test('an admin sets up a weekly night, changes it and stops it', async ({
+  signUp,
+  openPhone,
+}) => {
+  const [ada, bo] = [
+    await signUp('Ada Byron', {tier: 'basic'}),
+    await signUp('Bo Diddley'),
+  ];
   const group = await formGroup(ada, [bo]);
   const weekday = weekdayIn(3);
   const nights = async () => (await bo.get(`${group.path}/events`)).items;
@@ -42,25 +48,39 @@ test('an admin sets up a weekly night, changes it and stops it', async ({signUp,
   await phone.button('Save recurring night').click();
   await expect(phone.text(`Every ${WEEKDAYS[weekday]}, 18:00`)).toBeVisible();
   const made = await nights();
-  expect(made.map(night => night.localEnd.slice(11))).toEqual(Array(4).fill('23:30'));
+  expect(made.map(night => night.localEnd.slice(11))).toEqual(
+    Array(4).fill('23:30'),
+  );
 
   await bo.put(`/api/events/${made[0].id}/registration`);
   await phone.button('Manage Midweek meeples').click();
   await phone.button('Stop recurring night').click();
-  await expect(phone.text('This cancels 4 upcoming nights. 1 registered player will be told.')).toBeVisible();
+  await expect(
+    phone.text(
+      'This cancels 4 upcoming nights. 1 registered player will be told.',
+    ),
+  ).toBeVisible();
   await phone.review('recurrence-stop');
   await phone.button('Stop it').click();
   await expect(phone.text('Nothing on the calendar yet.')).toBeVisible();
   expect(await nights()).toEqual([]);
 });
 
-test('after a downgrade a night shows as paused, and a new one asks for an upgrade', async ({server, signUp, openPhone}) => {
+test('after a downgrade a night shows as paused, and a new one asks for an upgrade', async ({
+  server,
+  signUp,
+  openPhone,
+}) => {
   const {host, group} = await startRecurrence({signUp});
-  await server.db.run(sql`UPDATE users SET tier = 'free' WHERE id = ${host.id}`);
+  await server.db.run(
+    sql`UPDATE users SET tier = 'free' WHERE id = ${host.id}`,
+  );
   const phone = await openGroup(openPhone, host, group);
   await expect(phone.text(/^Paused/)).toBeVisible();
   await phone.button('Manage Bo').scrollIntoViewIfNeeded();
   await phone.review('recurrence-paused');
   await phone.button('Add a recurring night').click();
-  await expect(phone.text('A recurring night needs the Basic plan.')).toBeVisible();
+  await expect(
+    phone.text('A recurring night needs the Basic plan.'),
+  ).toBeVisible();
 });

@@ -6,7 +6,8 @@ import {act, formGroup, noticesOf, rosterOf, signUpAll} from './support.js';
 
 const server = await startTestServer();
 const meet = () => signUpAll(server, ['Ada', 'Bo', 'Cy'], {tier: 'basic'});
-const join = (person, {inviteCode}) => person.post('/api/groups/join', {inviteCode});
+const join = (person, {inviteCode}) =>
+  person.post('/api/groups/join', {inviteCode});
 
 test('an invite admits at once, and a new link kills the old one', async () => {
   const [ada, bo, cy] = await meet();
@@ -19,7 +20,11 @@ test('an invite admits at once, and a new link kills the old one', async () => {
   const fresh = await ada.post(`${group.path}/invite-code`);
   await assert.rejects(join(cy, group), {status: 404});
   assert.equal((await join(cy, fresh)).status, 'active');
-  assert.deepEqual(await rosterOf(cy, group), ['Ada: owner', 'Bo: member', 'Cy: member']);
+  assert.deepEqual(await rosterOf(cy, group), [
+    'Ada: owner',
+    'Bo: member',
+    'Cy: member',
+  ]);
 });
 
 test('a code works as typed or pasted, and a repeat changes nothing', async () => {
@@ -27,7 +32,9 @@ test('a code works as typed or pasted, and a repeat changes nothing', async () =
   const group = await formGroup(ada);
   const spaced = ` ${group.inviteCode.toLowerCase().replace(/.{5}/, '$& ')} `;
   await Promise.all(
-    [spaced, `Join us!\n${group.inviteUrl}?from=chat`].map(inviteCode => join(bo, {inviteCode})),
+    [spaced, `Join us!\n${group.inviteUrl}?from=chat`].map(inviteCode =>
+      join(bo, {inviteCode}),
+    ),
   );
   assert.equal((await join(ada, group)).role, 'owner');
   assert.deepEqual(await noticesOf(ada), ['Bo joined.']);
@@ -59,12 +66,17 @@ test('a request group makes everyone wait for an admin, link or not', async () =
   assert.equal((await cy.put(`${group.path}/membership`)).status, 'pending');
   await assert.rejects(rosterOf(bo, group), {status: 404});
   assert.equal((await ada.get(group.path)).requestCount, 2);
-  assert.deepEqual(await noticesOf(ada), ['Cy asked to join.', 'Bo asked to join.']);
+  assert.deepEqual(await noticesOf(ada), [
+    'Cy asked to join.',
+    'Bo asked to join.',
+  ]);
 
   await act(ada, group, 'approve', bo);
   await assert.rejects(rosterOf(bo, group, 'pending'), {status: 403});
   await assert.rejects(act(bo, group, 'approve', cy), {status: 403});
-  await assert.rejects(act(ada, group, 'decline', bo), {code: 'member_changed'});
+  await assert.rejects(act(ada, group, 'decline', bo), {
+    code: 'member_changed',
+  });
   await act(ada, group, 'decline', cy);
 
   assert.equal((await join(bo, group)).status, 'active');
@@ -89,8 +101,13 @@ test('the community badge counts distinct groups and distinct people', async () 
   await formGroup(ada, [bo], {joinPolicy: 'request'});
 
   const progressOf = ({id}) =>
-    server.db.one(sql`SELECT count FROM badge_progress WHERE user_id = ${id} AND category = 'community'`);
-  assert.deepEqual([await progressOf(ada), await progressOf(bo)], [{count: 1}, {count: 2}]);
+    server.db.one(
+      sql`SELECT count FROM badge_progress WHERE user_id = ${id} AND category = 'community'`,
+    );
+  assert.deepEqual(
+    [await progressOf(ada), await progressOf(bo)],
+    [{count: 1}, {count: 2}],
+  );
 });
 
 test('the link page keeps text as text, names nobody and dies with its link', async () => {
@@ -102,7 +119,10 @@ test('the link page keeps text as text, names nobody and dies with its link', as
   assert.doesNotMatch(page, /<b>Dice|Adalind/);
 
   await ada.post(`${group.path}/invite-code`);
-  const {status, body} = await server.visitor.send('GET', `/g/${group.inviteCode}`);
+  const {status, body} = await server.visitor.send(
+    'GET',
+    `/g/${group.inviteCode}`,
+  );
   assert.equal(status, 404);
   assert.match(body, /This invite does not work/);
 });

@@ -10,7 +10,10 @@ async function setUp(fields) {
   const [ada, bo, cy] = await signUpAll(server, ['Ada', 'Bo', 'Cy']);
   const group = await formGroup(ada, [bo, cy], fields);
   async function hostEvent(host, eventFields) {
-    const {id} = await host.post('/api/events', sampleEvent({groupId: group.id, visibility: 'private', ...eventFields}));
+    const {id} = await host.post(
+      '/api/events',
+      sampleEvent({groupId: group.id, visibility: 'private', ...eventFields}),
+    );
     return {id, path: `/api/events/${id}`};
   }
   return {ada, bo, cy, group, hostEvent};
@@ -28,7 +31,11 @@ for (const [way, goOut] of Object.entries(WAYS_OUT)) {
     const {ada, bo, cy, hostEvent} = scene;
     const closed = await hostEvent(ada, {playerLimit: 2});
     const open = await hostEvent(ada, {visibility: 'public'});
-    for (const [player, event] of [[bo, closed], [cy, closed], [bo, open]])
+    for (const [player, event] of [
+      [bo, closed],
+      [cy, closed],
+      [bo, open],
+    ])
       await player.put(`${event.path}/registration`);
 
     await goOut(scene);
@@ -46,18 +53,25 @@ test("a banned member's open socket is told once and hears nothing more", async 
   await banned.emitWithAck('watch', {type: 'event', id: event.id});
 
   await act(ada, group, 'ban', bo);
-  for (const {id} of [group, event]) await banned.hears('revoked', record => record.id === id);
+  for (const {id} of [group, event])
+    await banned.hears('revoked', record => record.id === id);
 
   await staying.emitWithAck('watch', {type: 'group', id: group.id});
   await ada.patch(group.path, {name: 'Quieter Crew'});
   await staying.hears('changed');
-  const {error} = await banned.emitWithAck('watch', {type: 'group', id: group.id});
+  const {error} = await banned.emitWithAck('watch', {
+    type: 'group',
+    id: group.id,
+  });
   assert.equal(error.code, 'not_found');
   assert.deepEqual(banned.heard('changed'), []);
 });
 
 test('a ban holds against the link, search and leaving, until it is lifted', async () => {
-  const {ada, bo, group} = await setUp({name: 'Strict Crew', joinPolicy: 'open'});
+  const {ada, bo, group} = await setUp({
+    name: 'Strict Crew',
+    joinPolicy: 'open',
+  });
   const membership = `${group.path}/membership`;
   await act(ada, group, 'promote', bo);
   await act(ada, group, 'ban', bo);

@@ -6,7 +6,9 @@ import {act, formGroup, noticesOf, rosterOf, signUpAll} from './support.js';
 const server = await startTestServer();
 const meet = () => signUpAll(server, ['Ada', 'Bo', 'Cy', 'Di']);
 const refusalsOf = async attempts =>
-  (await Promise.allSettled(attempts)).flatMap(({reason}) => reason?.code ?? []);
+  (await Promise.allSettled(attempts)).flatMap(
+    ({reason}) => reason?.code ?? [],
+  );
 
 for (const [tier, quota, code] of [
   ['free', 1, 'upgrade_required'],
@@ -22,7 +24,12 @@ for (const [tier, quota, code] of [
 
 test('a retried create is one group, not an upgrade prompt', async () => {
   const [ada] = await meet();
-  const create = () => ada.post('/api/groups', {name: 'Crew', joinPolicy: 'open'}, {'idempotency-key': 'once'});
+  const create = () =>
+    ada.post(
+      '/api/groups',
+      {name: 'Crew', joinPolicy: 'open'},
+      {'idempotency-key': 'once'},
+    );
   const [first, second] = await Promise.all([create(), create()]);
   assert.equal(first.id, second.id);
 });
@@ -44,7 +51,9 @@ test("hand-overs and a create at once share the heir's quota", async () => {
 test('an owner hands over before leaving, which frees their quota', async () => {
   const [ada, bo] = await meet();
   const group = await formGroup(ada, [bo]);
-  await assert.rejects(ada.delete(`${group.path}/membership`), {code: 'owner_must_hand_over'});
+  await assert.rejects(ada.delete(`${group.path}/membership`), {
+    code: 'owner_must_hand_over',
+  });
   await act(ada, group, 'hand-over', bo);
   assert.deepEqual(await rosterOf(ada, group), ['Bo: owner', 'Ada: admin']);
   await ada.delete(`${group.path}/membership`);
@@ -57,15 +66,28 @@ test('admins manage members, and only the owner manages admins', async () => {
   await assert.rejects(act(bo, group, 'promote', bo), {status: 403});
   await act(ada, group, 'promote', bo);
   await act(bo, group, 'promote', cy);
-  for (const [action, target] of [['demote', cy], ['ban', cy], ['remove', ada], ['hand-over', di], ['hand-over', bo]])
+  for (const [action, target] of [
+    ['demote', cy],
+    ['ban', cy],
+    ['remove', ada],
+    ['hand-over', di],
+    ['hand-over', bo],
+  ])
     await assert.rejects(act(bo, group, action, target), {status: 403});
   await assert.rejects(bo.delete(group.path), {status: 403});
   await assert.rejects(act(ada, group, 'ban', ada), {status: 403});
 
   await act(bo, group, 'remove', di);
   await act(ada, group, 'demote', bo);
-  assert.deepEqual(await rosterOf(ada, group), ['Ada: owner', 'Cy: admin', 'Bo: member']);
-  assert.deepEqual(await noticesOf(bo), ['You are no longer an admin.', 'You are now an admin.']);
+  assert.deepEqual(await rosterOf(ada, group), [
+    'Ada: owner',
+    'Cy: admin',
+    'Bo: member',
+  ]);
+  assert.deepEqual(await noticesOf(bo), [
+    'You are no longer an admin.',
+    'You are now an admin.',
+  ]);
 });
 
 test("a deleted owner's group passes to its longest-serving admin, else member, else goes", async () => {
@@ -77,7 +99,11 @@ test("a deleted owner's group passes to its longest-serving admin, else member, 
   await ada.patch(group.path, {joinPolicy: 'request'});
   await waiting.put(`${group.path}/membership`);
 
-  for (const [leaver, heir] of [[ada, cy], [cy, bo], [bo, di]]) {
+  for (const [leaver, heir] of [
+    [ada, cy],
+    [cy, bo],
+    [bo, di],
+  ]) {
     await leaver.delete('/api/me');
     const {myRole, ownerId} = await heir.get(group.path);
     assert.deepEqual([myRole, ownerId], ['owner', heir.id]);

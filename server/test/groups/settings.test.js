@@ -6,7 +6,8 @@ import {formGroup, signUpAll} from './support.js';
 
 const server = await startTestServer();
 const [ada, bo] = await signUpAll(server, ['Ada', 'Bo'], {tier: 'pro'});
-const numbered = (count, word) => Array.from({length: count}, (_, i) => `${word} ${10 + i}`);
+const numbered = (count, word) =>
+  Array.from({length: count}, (_, i) => `${word} ${10 + i}`);
 
 async function everyItem(person, path) {
   const first = await person.get(path);
@@ -16,14 +17,21 @@ async function everyItem(person, path) {
 }
 
 test('search ignores case, accents and word order, and hides invite-only groups', async () => {
-  await formGroup(ada, [], {name: 'Café Würfel', description: 'Sundays in Köln', joinPolicy: 'request'});
+  await formGroup(ada, [], {
+    name: 'Café Würfel',
+    description: 'Sundays in Köln',
+    joinPolicy: 'request',
+  });
   const secret = await formGroup(ada, [], {name: 'Secret Cafe'});
   const search = async q =>
-    (await bo.get(`/api/groups?q=${encodeURIComponent(q)}`)).items.map(group => group.name);
+    (await bo.get(`/api/groups?q=${encodeURIComponent(q)}`)).items.map(
+      group => group.name,
+    );
 
   for (const q of ['cafe', ' WURF  café ', 'koln wurfel', ''])
     assert.deepEqual(await search(q), ['Café Würfel'], q);
-  for (const q of ['%', '_', 'cafe berlin']) assert.deepEqual(await search(q), [], q);
+  for (const q of ['%', '_', 'cafe berlin'])
+    assert.deepEqual(await search(q), [], q);
 
   await ada.patch(secret.path, {name: 'Attic Cafe', joinPolicy: 'open'});
   assert.deepEqual(await search('cafe'), ['Attic Cafe', 'Café Würfel']);
@@ -32,19 +40,32 @@ test('search ignores case, accents and word order, and hides invite-only groups'
 test('an edit changes only what was sent', async () => {
   const {path} = await formGroup(ada, [], {description: 'Euros and soup'});
   const renamed = await ada.patch(path, {name: '  Friday   Crew '});
-  assert.deepEqual([renamed.name, renamed.description, renamed.joinPolicy], ['Friday Crew', 'Euros and soup', 'invite']);
+  assert.deepEqual(
+    [renamed.name, renamed.description, renamed.joinPolicy],
+    ['Friday Crew', 'Euros and soup', 'invite'],
+  );
   assert.equal((await ada.patch(path, {description: ''})).description, null);
 });
 
 test('groups and members come in pages', async () => {
   const names = numbered(22, 'Paged');
   const people = await signUpAll(server, names);
-  await Promise.all(people.map(person => formGroup(person, [], {name: person.displayName, joinPolicy: 'open'})));
-  assert.deepEqual((await everyItem(bo, '/api/groups?q=paged')).map(group => group.name), names);
+  await Promise.all(
+    people.map(person =>
+      formGroup(person, [], {name: person.displayName, joinPolicy: 'open'}),
+    ),
+  );
+  assert.deepEqual(
+    (await everyItem(bo, '/api/groups?q=paged')).map(group => group.name),
+    names,
+  );
 
   const {path} = await formGroup(ada, people);
   const members = await everyItem(ada, `${path}/members?status=active`);
-  assert.deepEqual(members.map(member => member.displayName).sort(), ['Ada', ...names]);
+  assert.deepEqual(members.map(member => member.displayName).sort(), [
+    'Ada',
+    ...names,
+  ]);
 });
 
 test('bad input gets a clear refusal', async () => {
@@ -67,5 +88,9 @@ test('bad input gets a clear refusal', async () => {
     [404, 'POST', `${path}/members/${bo.id}/constructor`],
   ];
   for (const [status, ...request] of cases)
-    assert.equal((await ada.send(...request)).status, status, JSON.stringify(request));
+    assert.equal(
+      (await ada.send(...request)).status,
+      status,
+      JSON.stringify(request),
+    );
 });

@@ -18,11 +18,17 @@ export const sampleRecurrence = fields => ({
 });
 
 /** A group of a host and a member, with one recurrence. */
-export async function startRecurrence(server, {tier = 'basic', ...fields} = {}) {
+export async function startRecurrence(
+  server,
+  {tier = 'basic', ...fields} = {},
+) {
   const host = await server.signUp('Ada', {tier});
   const member = await server.signUp('Bo');
   const group = await formGroup(host, [member]);
-  const recurrence = await host.post(`${group.path}/recurrences`, sampleRecurrence(fields));
+  const recurrence = await host.post(
+    `${group.path}/recurrences`,
+    sampleRecurrence(fields),
+  );
   return {
     host,
     member,

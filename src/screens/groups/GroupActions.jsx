@@ -1,5 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
-import {lowestTierAllowing, tierAllows, TIERS} from '@tablemoot/rules/tiers';
 import {useState} from 'react';
 import ChatBubbleLeftRightIcon from 'react-native-heroicons/outline/ChatBubbleLeftRightIcon';
 import LockClosedIcon from 'react-native-heroicons/outline/LockClosedIcon';
@@ -7,35 +5,20 @@ import ShareIcon from 'react-native-heroicons/outline/ShareIcon';
 import Button from '../../components/Button';
 import Row from '../../components/Row';
 import ShareSheet from '../../components/ShareSheet';
-import {useAccount} from '../../hooks/useAccount';
+import {usePaidScreen} from '../../hooks/usePaidScreen';
 import {useServerAction} from '../../hooks/useServerAction';
 import {replaceGroupInvite} from '../../services/groups';
 
 function ChatButton({group}) {
-  const navigation = useNavigation();
-  const mayChat = tierAllows(useAccount().tier, 'groupChat');
-
-  function open() {
-    if (mayChat)
-      return navigation.navigate('Chat', {
-        kind: 'group',
-        id: group.id,
-        title: group.name,
-      });
-    const requiredTier = lowestTierAllowing('groupChat');
-    navigation.navigate('Upgrade', {
-      reason: `Group chat needs the ${TIERS[requiredTier].label} plan.`,
-      perk: 'groupChat',
-      requiredTier,
-    });
-  }
-
+  const {isAllowed, open} = usePaidScreen('groupChat', 'Group chat');
   return (
     <Button
       fill
-      icon={mayChat ? ChatBubbleLeftRightIcon : LockClosedIcon}
+      icon={isAllowed ? ChatBubbleLeftRightIcon : LockClosedIcon}
       title="Chat"
-      onPress={open}
+      onPress={() =>
+        open('Chat', {kind: 'group', id: group.id, title: group.name})
+      }
     />
   );
 }
@@ -60,6 +43,11 @@ function InviteButton({group}) {
         title="Invite players"
         url={group.inviteUrl}
         text={`Join ${group.name} on Tablemoot.`}
+        note={
+          group.joinPolicy === 'request'
+            ? 'Anyone with this link can ask to join.'
+            : 'Anyone with this link joins at once.'
+        }
         onRegenerate={() => replace.run(group.id)}
       />
     </>

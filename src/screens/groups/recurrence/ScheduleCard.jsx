@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {isAdmin} from '@tablemoot/rules/groups';
 import {useQuery} from '@tanstack/react-query';
 import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
@@ -7,11 +6,12 @@ import Card from '../../../components/Card';
 import QueryFallback from '../../../components/QueryFallback';
 import Skeleton from '../../../components/Skeleton';
 import Text from '../../../components/Text';
+import {usePaidScreen} from '../../../hooks/usePaidScreen';
 import {recurrencesQuery} from '../../../services/groups';
 import RecurrenceRow from './RecurrenceRow';
 
 export default function ScheduleCard({group}) {
-  const navigation = useNavigation();
+  const {open} = usePaidScreen('recurrence', 'A recurring night');
   const query = useQuery(recurrencesQuery(group.id));
   const recurrences = query.data;
   const mayManage = isAdmin(group.myRole);
@@ -40,9 +40,7 @@ export default function ScheduleCard({group}) {
           variant="secondary"
           icon={PlusIcon}
           title="Add a recurring night"
-          onPress={() =>
-            navigation.navigate('RecurrenceEditor', {groupId: group.id})
-          }
+          onPress={() => open('RecurrenceEditor', {groupId: group.id})}
         />
       )}
     </Card>
