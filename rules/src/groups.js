@@ -7,7 +7,7 @@ export const JOIN_POLICIES = {
     meaning: 'Hidden from search. The invite link lets people straight in.',
   },
   request: {
-    label: 'Ask to join',
+    label: 'By request',
     meaning: 'Anyone can find it, and an admin approves each new member.',
   },
   open: {label: 'Open', meaning: 'Anyone can find it and join at once.'},

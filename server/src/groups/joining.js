@@ -28,10 +28,10 @@ export async function approveRequests(tx, group, userId = null) {
   await countTowardsBadges(tx, group, userIds);
 }
 
-async function join(tx, group, user) {
+async function join(tx, group, user, {needsApproval}) {
   if (group.myStatus === 'banned')
     throw forbidden('You have been banned from this group.', 'banned');
-  const mustWait = group.joinPolicy === 'request' && !group.myRole;
+  const mustWait = needsApproval && !group.myRole;
   const status = mustWait ? 'pending' : 'active';
 
   if (status !== group.myStatus) {
@@ -55,7 +55,8 @@ async function join(tx, group, user) {
 export async function joinGroup(tx, groupId, user) {
   const group = await lockAnyGroup(tx, groupId, user.id);
   if (!group?.myStatus) requireVisible(group);
-  return join(tx, group, user);
+  // Someone still waiting when a group turns invite-only gets this far too.
+  return join(tx, group, user, {needsApproval: group.joinPolicy !== 'open'});
 }
 
 /** The group that a code, or a pasted link, invites to. */
@@ -77,5 +78,5 @@ export async function joinByInvite(tx, typed, user) {
       'That invite does not work. Ask someone who runs the group for a new link.',
     );
   }
-  return join(tx, group, user);
+  return join(tx, group, user, {needsApproval: group.joinPolicy === 'request'});
 }

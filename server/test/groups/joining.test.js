@@ -92,6 +92,13 @@ test('opening a group lets in those who still wait', async () => {
   assert.deepEqual(await rosterOf(ada, group), ['Ada: owner', 'Bo: member']);
 });
 
+test('closing a group does not let those who wait walk in', async () => {
+  const [ada, bo] = await meet();
+  const group = await formGroup(ada, [bo], {joinPolicy: 'request'});
+  await ada.patch(group.path, {joinPolicy: 'invite'});
+  assert.equal((await bo.put(`${group.path}/membership`)).status, 'pending');
+});
+
 test('the community badge counts distinct groups and distinct people', async () => {
   const [ada, bo] = await meet();
   const first = await formGroup(ada, [bo]);

@@ -16,6 +16,7 @@ function ChatButton({group}) {
       fill
       icon={isAllowed ? ChatBubbleLeftRightIcon : LockClosedIcon}
       title="Chat"
+      variant={isAllowed && group.memberCount > 1 ? 'primary' : 'secondary'}
       onPress={() =>
         open('Chat', {kind: 'group', id: group.id, title: group.name})
       }
@@ -32,7 +33,7 @@ function InviteButton({group}) {
     <>
       <Button
         fill
-        variant="secondary"
+        variant={group.memberCount === 1 ? 'primary' : 'secondary'}
         icon={ShareIcon}
         title="Invite"
         onPress={() => setSharing(true)}

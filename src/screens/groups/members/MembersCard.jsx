@@ -29,7 +29,7 @@ export default function MembersCard({group, status, title}) {
         )
       }>
       {people ? (
-        <Column>
+        <Column gap="sm">
           {people.slice(0, PEOPLE_SHOWN).map(member => (
             <MemberRow key={member.id} member={member}>
               <MemberControls group={group} member={member} />
