@@ -90,3 +90,24 @@ test('an event that was never opened is readable offline, address included', asy
   await expect(phone.text('Ring the top bell.')).toBeVisible();
   await expect(phone.text('77 Hidden Lane').first()).toBeVisible();
 });
+
+test('a cancellation reaches the offline copy of an event that was never opened', async ({
+  openPhone,
+  signUp,
+}) => {
+  const [host, ada] = await Promise.all([signUp('Host'), signUp('Ada')]);
+  const event = await hostIn(host, TOWNS.eureka, {
+    visibility: 'private',
+    notes: 'Ring the top bell.',
+  });
+  await join(ada, event);
+  // Muted, so that the reason can only come from the event itself.
+  await ada.patch('/api/me', {mutedNotices: ['event_cancelled']});
+  const phone = await openPhone({person: ada});
+  await expect.poll(() => storedCache(phone)).toContain('Ring the top bell.');
+
+  await host.post(`/api/events/${event.id}/cancel`, {reason: 'Snowed in'});
+  await phone.relaunch();
+  await expect.poll(() => storedCache(phone)).toContain('Snowed in');
+  await expect(phone.heading('Next up')).toBeHidden();
+});

@@ -4,7 +4,6 @@ import {dayFromNow, sampleEvent} from '../../dev/samples.mjs';
 export const TOWNS = {
   yakima: {name: 'Yakima, Washington', lat: 46.60207, lon: -120.5059},
   bishop: {name: 'Bishop, California', lat: 37.36354, lon: -118.39511},
-  lewiston: {name: 'Lewiston, Idaho', lat: 46.41655, lon: -117.01766},
   redding: {name: 'Redding, California', lat: 40.58654, lon: -122.39168},
   elko: {name: 'Elko, Nevada', lat: 40.83242, lon: -115.76312},
   chico: {name: 'Chico, California', lat: 39.72849, lon: -121.83748},

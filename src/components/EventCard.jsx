@@ -18,7 +18,12 @@ import Row from './Row';
 import Tag from './Tag';
 import Text from './Text';
 
-function describeSeats({status, playerLimit, goingCount, waitlistCount}) {
+export function describeSeats({
+  status,
+  playerLimit,
+  goingCount,
+  waitlistCount,
+}) {
   if (status === 'cancelled') return {text: 'Cancelled', tone: tones.error};
   if (status === 'completed')
     return {text: `${goingCount} played`, tone: tones.neutral};

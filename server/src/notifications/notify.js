@@ -25,13 +25,14 @@ export async function notify(
   },
 ) {
   if (userIds.length === 0) return;
+  // The lock waits out an account that is being deleted, and then skips it.
   const notices = await tx.many(sql`
     INSERT INTO notifications (user_id, actor_id, kind, title, body, target, fold_key)
     SELECT u.id, ${actorId}, ${kind}, ${title}, ${body}, ${target}, ${foldKey}
     FROM users u
     WHERE u.id = ANY(${userIds}) AND ${kind} <> ALL(u.muted_notices)
       AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = u.id AND blocked_id = ${actorId})
-    ORDER BY u.id
+    ORDER BY u.id FOR KEY SHARE OF u
     ON CONFLICT (user_id, fold_key) WHERE read_at IS NULL DO UPDATE
     SET title = excluded.title, body = excluded.body, actor_id = excluded.actor_id,
       target = excluded.target, count = notifications.count + 1,

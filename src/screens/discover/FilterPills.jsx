@@ -84,7 +84,7 @@ export default function FilterPills({
 }
 
 const styles = StyleSheet.create({
-  pills: {gap: 6, paddingHorizontal: spacing.md, paddingVertical: 10},
+  pills: {gap: 10, paddingHorizontal: spacing.md, paddingVertical: 10},
   clear: {marginLeft: spacing.md},
   afterClear: {paddingLeft: spacing.xs},
 });
