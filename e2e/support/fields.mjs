@@ -38,7 +38,7 @@ export async function pickPlace(
 ) {
   const sheet = await openPicker(phone, label);
   await sheet.getByLabel('Address').waitFor();
-  const another = sheet.getByRole('button', {name: 'Choose another place'});
+  const another = sheet.getByRole('button', {name: 'New search'});
   if (await another.isVisible()) await another.click();
   await sheet.getByLabel('Address').fill(address);
   await sheet.getByRole('button', {name: town, exact: true}).click();

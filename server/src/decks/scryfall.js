@@ -15,7 +15,8 @@ function toCard(sent) {
       separator,
     );
   const card = {
-    id: sent.id,
+    // Names are unique, so one will do for a card that arrives without an id.
+    id: sent.id ?? joined('name'),
     name: joined('name'),
     manaCost: joined('mana_cost'),
     typeLine: joined('type_line'),
@@ -23,7 +24,7 @@ function toCard(sent) {
     imageUrl: (sent.image_uris ?? faces[0].image_uris)?.normal ?? null,
     legalities: sent.legalities ?? {},
   };
-  if (!card.id || !card.name) throw new Error('A card has no id or no name.');
+  if (!card.name) throw new Error('A card has no name.');
   return {...card, copyLimit: ownCopyLimit(card)};
 }
 

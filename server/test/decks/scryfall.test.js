@@ -111,6 +111,19 @@ test('double-faced and reversible cards are read from their faces', async () => 
   assert.deepEqual(await read('vents'), ['Vents', 'Land', '', 'Vents.jpg']);
 });
 
+test('a card with only a name can be added, and is not taken as legal', async () => {
+  stock([{name: 'Bare Bones'}]);
+  const cards = [{cardId: (await findCard(ada, 'bare')).id, qty: 1}];
+  const deck = await ada.post('/api/decks', {
+    name: 'Bare',
+    format: 'Modern',
+    cards,
+  });
+
+  assert.equal(deck.cards[0].flag.code, 'unknown');
+  await ada.delete(`/api/decks/${deck.id}`);
+});
+
 for (const [name, reply, message] of [
   ['a plain-text 401', {status: 401, body: 'Unauthorized'}, /Scryfall refused/],
   [

@@ -6,6 +6,7 @@ import {radii} from '../../theme';
 import Button from '../Button';
 import ChoiceField, {optionsOf} from '../ChoiceField';
 import Field from '../Field';
+import Row from '../Row';
 import TextField from '../TextField';
 import {PLACE_KIND_ICONS, WHAT_A_PLACE_REVEALS} from './placeKinds';
 
@@ -54,12 +55,15 @@ export default function ConfirmPlace({form, view, onSearchAgain}) {
         autoCapitalize="words"
         {...field('label')}
       />
-      <Button title="Confirm place" onPress={form.submitForm} />
-      <Button
-        variant="secondary"
-        title="Choose another place"
-        onPress={onSearchAgain}
-      />
+      <Row>
+        <Button
+          fill
+          variant="secondary"
+          title="New search"
+          onPress={onSearchAgain}
+        />
+        <Button fill title="Confirm place" onPress={form.submitForm} />
+      </Row>
     </>
   );
 }

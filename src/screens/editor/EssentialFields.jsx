@@ -17,7 +17,7 @@ export default function EssentialFields({form}) {
     <>
       <TextField
         label="Title"
-        placeholder="Friday game night"
+        placeholder="Name your game night"
         enterKeyHint="done"
         {...form.field('title')}
       />

@@ -7,6 +7,7 @@ import Field from '../../components/Field';
 import GamePickerSheet from '../../components/GamePickerSheet';
 import GameRow from '../../components/GameRow';
 import IconButton from '../../components/IconButton';
+import PoweredByBgg from '../../components/PoweredByBgg';
 
 export default function LinkedGames({value: games, onChange, error}) {
   const [isPicking, setPicking] = useState(false);
@@ -38,6 +39,7 @@ export default function LinkedGames({value: games, onChange, error}) {
         disabled={isFull}
         onPress={() => setPicking(true)}
       />
+      {games.length > 0 && <PoweredByBgg />}
       <GamePickerSheet
         visible={isPicking}
         onClose={() => setPicking(false)}

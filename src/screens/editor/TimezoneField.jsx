@@ -18,7 +18,7 @@ export default function TimezoneField({value, onChange, error}) {
     <>
       <PickerField
         label="Time zone"
-        hint="The times above are on this clock, wherever your phone is."
+        hint="The start and end are in this zone."
         icon={GlobeAltIcon}
         placeholder="That of the place"
         text={value && formatZone(value)}

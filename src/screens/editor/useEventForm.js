@@ -91,11 +91,11 @@ export function useEventForm({slot, base, event, onFieldErrors}) {
 
   // An untouched form follows the event. An edited one moves to a newer copy
   // only after it was refused, so that the host is told before it can be saved.
+  const wasRefusedAsStale = problem?.code === 'stale_version';
   const isBehind =
-    event?.version > draft.version &&
-    (!isEdited || problem?.code === 'stale_version');
+    event?.version > draft.version && (!isEdited || wasRefusedAsStale);
   const moveToNewerCopy = useEffectEvent(() => {
-    if (problem)
+    if (wasRefusedAsStale)
       setProblem({
         code: 'merged',
         changedElsewhere: differences(draft.base, base),
