@@ -19,8 +19,15 @@ export const saved = (phone, record) =>
   );
 
 /** The toolbox of a phone that is signed out and offline, with `names` on its roster. */
-export async function openToolbox(openPhone, {names, ...options} = {}) {
+export async function openToolbox(
+  openPhone,
+  {names, ownClock, ...options} = {},
+) {
   const phone = await openPhone(options);
+  if (ownClock) {
+    await phone.clock.install();
+    await phone.relaunch();
+  }
   await phone.button('Just open the toolbox').click();
   await phone.goOffline();
   if (names) {
@@ -47,8 +54,8 @@ export const fixRandomSource = (phone, value) =>
 /** Real touches, through the browser's own input pipeline. */
 export function handsOn(phone) {
   const down = new Map();
-  const send = (type, touchPoints) =>
-    phone.cdp.send('Input.dispatchTouchEvent', {type, touchPoints});
+  const send = (type, touchPoints, timestamp) =>
+    phone.cdp.send('Input.dispatchTouchEvent', {type, touchPoints, timestamp});
   const put = type => (id, point) =>
     send(type, [...down.set(id, {id, ...point}).values()]);
   const endAll = type => () => {
@@ -62,6 +69,21 @@ export function handsOn(phone) {
       const point = down.get(id);
       down.delete(id);
       return send('touchEnd', [point]);
+    },
+    /** Stamped a frame apart, so that its speed does not depend on the machine's. */
+    async swipe(from, to) {
+      const steps = 6;
+      const start = Date.now() / 1000;
+      for (let step = 0; step <= steps; step++) {
+        const along = axis =>
+          from[axis] + ((to[axis] - from[axis]) * step) / steps;
+        await send(
+          step === 0 ? 'touchStart' : 'touchMove',
+          [{x: along('x'), y: along('y')}],
+          start + step / 60,
+        );
+      }
+      await send('touchEnd', [], start + steps / 60);
     },
     liftAll: endAll('touchEnd'),
     cancel: endAll('touchCancel'),

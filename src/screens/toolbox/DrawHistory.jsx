@@ -19,7 +19,7 @@ import {
 import {spacing} from '../../theme';
 import PlayerToken from './PlayerToken';
 import {useDrawTime} from './useDrawTime';
-import {describeDraw, joinFacts} from './wording';
+import {describeDraw, headlineOf, joinFacts} from './wording';
 
 const PROMISE = `Every draw is written here before it is shown and stays for ${NIGHT_HOURS} hours, so nobody can quietly draw again.`;
 
@@ -33,7 +33,10 @@ function DrawRow({draw}) {
         <IconDisc icon={UserGroupIcon} />
       )}
       <Column fill>
-        <Text variant="bodyStrong">{describeDraw(draw)}</Text>
+        <Text variant="heading">{headlineOf(draw).join(' ')}</Text>
+        {draw.kind !== 'one' && (
+          <Text variant="small">{describeDraw(draw)}</Text>
+        )}
         {Boolean(draw.note) && <Text variant="small">{draw.note}</Text>}
         <Text variant="small" tone="quiet">
           {joinFacts(

@@ -6,6 +6,7 @@ import Lettering, {sizeToFit} from './Lettering';
 import PlayerToken from './PlayerToken';
 import {nameOf, paintOf} from './wording';
 
+const CAPTION_SIZE = 16;
 const MUTED = {fill: colors.slate, text: colors.white};
 
 export const usePlateHeight = () =>
@@ -17,6 +18,8 @@ export default function NamePlate({player, caption, muted, ...props}) {
   const room = useWindowDimensions().width - height * 0.55 - 5 * spacing.md;
   const {fill, text} = muted ? MUTED : paintOf(player);
   const name = nameOf(player);
+  const twoLineSize = (height - CAPTION_SIZE - spacing.md) / 3;
+  const size = sizeToFit(name, room, {min: twoLineSize, max: height * 0.44});
   return (
     <Row
       gap="md"
@@ -25,13 +28,13 @@ export default function NamePlate({player, caption, muted, ...props}) {
       <PlayerToken inverted={!muted} player={player} size={height * 0.55} />
       <Column fill>
         <Lettering
-          size={sizeToFit(name, room, {min: 16, max: height * 0.44})}
+          size={size}
           color={text}
-          numberOfLines={1}>
+          numberOfLines={size > twoLineSize ? 1 : 2}>
           {name}
         </Lettering>
         {Boolean(caption) && (
-          <Lettering size={16} color={text} numberOfLines={1}>
+          <Lettering size={CAPTION_SIZE} color={text} numberOfLines={1}>
             {caption}
           </Lettering>
         )}

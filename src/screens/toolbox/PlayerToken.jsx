@@ -19,7 +19,7 @@ export default function PlayerToken({player, size = 32, inverted, style}) {
         },
         style,
       ]}>
-      <Lettering size={size * 0.5} color={inverted ? fill : text}>
+      <Lettering size={size * 0.55} color={inverted ? fill : text}>
         {numberOf(player)}
       </Lettering>
     </Column>

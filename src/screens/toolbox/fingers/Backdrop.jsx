@@ -5,10 +5,8 @@ import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import Svg, {Polygon} from 'react-native-svg';
 import {radii} from '../../../theme';
 import {playerColors, stageColors} from '../../../themeToolbox';
-import Flood from '../picker/Flood';
 import {useEntrance} from '../picker/useEntrance';
 import {squareAt} from './geometry';
-import {floodOf} from './verdict';
 
 const ISLAND = 1.22;
 const RIPPLES = [1.4, 1.9, 2.5];
@@ -53,17 +51,12 @@ function Ripple({seat, size, reach}) {
   );
 }
 
-/** What lies behind a result: the flood, with a dark island under each mark that stays. */
+/** What lies behind a result: lines between teammates, or an island in the flood for each mark. */
 export default function Backdrop({result, marks, size}) {
-  const flood = floodOf(result);
+  if (result.kind === 'teams') return <TeamLines result={result} />;
   const [first] = result.players;
   return (
     <>
-      {flood ? (
-        <Flood x={first.x} y={first.y} color={flood.fill} />
-      ) : (
-        <TeamLines result={result} />
-      )}
       {result.count === 1 &&
         RIPPLES.map(reach => (
           <Ripple

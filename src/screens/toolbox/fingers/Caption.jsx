@@ -5,22 +5,17 @@ import {colors, radii, spacing, TOUCH_SIZE} from '../../../theme';
 import Lettering, {sizeToFit} from '../Lettering';
 import Pop from '../picker/Pop';
 import {describeDraw, headlineOf, joinFacts} from '../wording';
-import {clearestStrip} from './geometry';
 import {useStageLayout} from './useStageLayout';
 import {floodOf} from './verdict';
 
 const ROOM_NEEDED = 104;
 
 /** The result in words: large where the marks leave room, and otherwise in the top bar. */
-export default function Caption({result, drawnAt, marks, size}) {
+export default function Caption({result, drawnAt, strip}) {
   const layout = useStageLayout();
   const isFocused = useIsFocused();
   const [headline, detail] = headlineOf(result);
   const color = floodOf(result)?.text ?? colors.white;
-  const strip = clearestStrip(
-    marks.filter(mark => mark.scale > 0).map(mark => mark.seat),
-    {top: layout.top, bottom: layout.aboveDock(1), margin: size * 0.75},
-  );
   const hasRoom = strip.height >= ROOM_NEEDED;
 
   return (

@@ -4,8 +4,11 @@ import Text from '../../../components/Text';
 import {colors, spacing} from '../../../theme';
 import Lettering from '../Lettering';
 import Pop from '../picker/Pop';
+import {useAnnouncement} from '../useAnnouncement';
 import Invitation from './Invitation';
 import {useStageLayout} from './useStageLayout';
+
+const LET_GO = 'This phone let go of your fingers';
 
 function Words({round: {countdown, seats, isTapIn, wasCancelled}}) {
   if (countdown.beat)
@@ -28,7 +31,7 @@ function Words({round: {countdown, seats, isTapIn, wasCancelled}}) {
   return (
     <Column gap="sm" role="alert">
       <Text variant="display" align="center">
-        This phone let go of your fingers
+        {LET_GO}
       </Text>
       <Text tone="quiet" align="center">
         It can follow only so many at once, so nobody was drawn. Tap in one at a
@@ -41,6 +44,7 @@ function Words({round: {countdown, seats, isTapIn, wasCancelled}}) {
 /** What to do next, in the middle of the stage and under the marks. */
 export default function Guidance({round}) {
   const {top, aboveDock} = useStageLayout();
+  useAnnouncement(round.wasCancelled && `${LET_GO}. Nobody was drawn.`);
   return (
     <Column
       centred

@@ -9,6 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import Column from '../../../components/Column';
 import {radii} from '../../../theme';
+import {stageColors} from '../../../themeToolbox';
 import Lettering from '../Lettering';
 import {RING_SIZE} from './useStageLayout';
 
@@ -72,6 +73,7 @@ const styles = StyleSheet.create({
     height: RING_SIZE,
     borderWidth: BAND,
     borderRadius: RING_SIZE / 2,
+    backgroundColor: stageColors.ground,
   },
   core: {width: CORE, height: CORE, borderRadius: radii.pill},
   orbit: {alignItems: 'center', justifyContent: 'center'},

@@ -27,10 +27,35 @@ export function freeSpot(wanted, others, {area, gap}) {
 }
 
 /** The tallest strip between `top` and `bottom` that keeps `margin` from every mark. */
-export function clearestStrip(marks, {top, bottom, margin}) {
+function clearestStrip(marks, {top, bottom, margin}) {
   const levels = marks.map(mark => mark.y).sort((a, b) => a - b);
   const ends = [...levels.map(y => Math.min(bottom, y - margin)), bottom];
   return [top, ...levels.map(y => Math.max(top, y + margin))]
     .map((start, index) => ({top: start, height: ends[index] - start}))
     .reduce((best, strip) => (strip.height > best.height ? strip : best));
+}
+
+/**
+ * How a result is laid out once the controls return: the `zoom` about `centre`
+ * that brings every mark into view, and a `strip` that is clear at any zoom.
+ */
+export function frameResult(marks, {size, centre, top, bottom}) {
+  const shown = marks.filter(mark => mark.scale > 0);
+  const zoom = Math.min(
+    1,
+    ...shown.flatMap(({seat: {x, y}, scale}) => {
+      const radius = (size * scale) / 2;
+      const headroom = y < centre.y ? centre.y - top : bottom - centre.y;
+      return [
+        headroom / (Math.abs(y - centre.y) + radius),
+        centre.x / (Math.abs(x - centre.x) + radius),
+      ];
+    }),
+  );
+  const places = shown.flatMap(({seat}) => [
+    seat,
+    {y: centre.y + (seat.y - centre.y) * zoom},
+  ]);
+  const strip = clearestStrip(places, {top, bottom, margin: size * 0.75});
+  return {zoom, strip};
 }

@@ -19,6 +19,7 @@ export function useStageLayout() {
   const margin = tokenSize / 2 + spacing.sm;
   return {
     width,
+    centre: {x: width / 2, y: height / 2},
     barTop,
     dockBottom,
     top,

@@ -57,7 +57,7 @@ export default function PlayerCard({player, rank, isFirst, size}) {
   return (
     <Column centred style={frame}>
       {rank && (
-        <Lettering size={unit * 0.3} color={text}>
+        <Lettering size={unit * 0.26} color={text}>
           {rank}
         </Lettering>
       )}
@@ -70,7 +70,7 @@ export default function PlayerCard({player, rank, isFirst, size}) {
       <Lettering
         size={sizeToFit(name, size.width - spacing.lg, {
           min: 14,
-          max: unit * 0.2,
+          max: unit * 0.26,
         })}
         color={text}
         align="center"
@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
   },
   first: {outlineWidth: 3, outlineStyle: 'solid', outlineColor: colors.white},
   strip: {gap: 6},
-  stripName: {flex: 1},
+  stripName: {flex: 1, minWidth: 0},
   name: {maxWidth: '100%'},
   corner: {position: 'absolute', top: 6, left: 6},
   portrait: {marginBottom: spacing.xs},

@@ -1,7 +1,7 @@
 import {spacing} from '../../../theme';
 
 const GAP = spacing.sm;
-const SHORTEST_CARD = 36;
+const SHORTEST_CARD = 32;
 export const HEADING_HEIGHT = 30;
 
 const shareOf = (length, parts) => (length - GAP * (parts - 1)) / parts;
@@ -9,7 +9,7 @@ const cardHeight = (available, tallest) =>
   Math.max(SHORTEST_CARD, Math.min(tallest, available));
 
 function orderLayout(players, room) {
-  const columns = players > 4 && players <= 12 && room.height > 360 ? 3 : 2;
+  const columns = players > 8 && players <= 12 && room.height > 420 ? 3 : 2;
   const rows = Math.ceil(players / columns);
   const width = shareOf(room.width, columns);
   const height = cardHeight(shareOf(room.height, rows), width * 1.4);

@@ -6,6 +6,7 @@ import Text from '../../../components/Text';
 import HistoryButton from './HistoryButton';
 import ResultActions from './ResultActions';
 import RosterBar from './RosterBar';
+import {useIsTyping} from './useIsTyping';
 
 /** The frame of a picker that draws from the roster. `action` is its main button. */
 export default function PickerScreen({
@@ -18,6 +19,8 @@ export default function PickerScreen({
   children,
 }) {
   const {result, isRunning} = picker;
+  // On a small phone, the keyboard needs the room that the controls take.
+  const isTyping = useIsTyping();
   return (
     <Screen
       surface="navy"
@@ -25,10 +28,12 @@ export default function PickerScreen({
       title={title}
       right={<HistoryButton disabled={isRunning} />}
       headerContent={
-        <Column gap="sm" style={isRunning && styles.locked}>
-          <RosterBar disabled={isRunning} />
-          {controls}
-        </Column>
+        !isTyping && (
+          <Column gap="sm" style={isRunning && styles.locked}>
+            <RosterBar disabled={isRunning} />
+            {controls}
+          </Column>
+        )
       }
       footer={
         result ? (

@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {AccessibilityInfo} from 'react-native';
 import {useStore} from 'react-redux';
 import {useServices} from '../../../context/ServicesContext';
@@ -39,6 +39,13 @@ export function usePicker(picker, players) {
     standingDraw(store.getState(), picker),
   );
   const unrevealed = useRef(null);
+  // An animation that is cut short by leaving has nothing to announce.
+  useEffect(
+    () => () => {
+      unrevealed.current = null;
+    },
+    [],
+  );
 
   /** Resolves to false, having drawn nothing, while another draw is running. */
   async function save(outcome) {

@@ -16,6 +16,7 @@ import {
 import Lettering from '../Lettering';
 import {offerUndo} from '../offerUndo';
 import Pop from '../picker/Pop';
+import {useAnnouncement} from '../useAnnouncement';
 import GameScreen from './GameScreen';
 import {useSitting} from './useSitting';
 
@@ -25,6 +26,7 @@ export default function RoundCounter() {
   const round = useSelector(selectRound);
   const dispatch = useDispatch();
   const play = useSitting();
+  useAnnouncement(`Round ${round}`);
 
   function step(by) {
     play(roundStepped(by));
@@ -60,7 +62,7 @@ export default function RoundCounter() {
           />
         </Row>
       }>
-      <Column fill centred accessible role="status" aria-live="polite">
+      <Column fill centred accessible>
         <Text variant="display" tone="quiet">
           Round
         </Text>

@@ -48,7 +48,7 @@ export default function ScoreRow({player, points, total, isLeading, onChange}) {
       </Touchable>
       <TextField
         aria-label={`Score for ${name}`}
-        placeholder="0"
+        placeholder="Score"
         inputMode="numeric"
         value={text}
         onChange={type}

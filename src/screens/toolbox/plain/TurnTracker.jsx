@@ -16,6 +16,7 @@ import NamePlate from '../NamePlate';
 import {offerUndo} from '../offerUndo';
 import PlayerToken from '../PlayerToken';
 import SortablePlayers, {MoveButtons} from '../SortablePlayers';
+import {useAnnouncement} from '../useAnnouncement';
 import {nameOf} from '../wording';
 import GameScreen from './GameScreen';
 import RosterChange from './RosterChange';
@@ -30,6 +31,7 @@ export default function TurnTracker() {
   const dispatch = useDispatch();
   const play = useSitting();
   const current = players[game.seat];
+  useAnnouncement(`${nameOf(current)} to play`);
   const onReorder = order => dispatch(turnOrderChanged(order));
 
   function pass(by) {
@@ -51,8 +53,7 @@ export default function TurnTracker() {
         <NamePlate
           accessible
           testID="current-turn"
-          role="status"
-          aria-live="polite"
+
           player={current}
           caption={`to play · round ${game.round}`}
         />

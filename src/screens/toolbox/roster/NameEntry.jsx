@@ -1,5 +1,6 @@
+import {useNavigation} from '@react-navigation/native';
 import {MAX_PLAYERS, splitNames} from '@tablemoot/rules/lineup';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useDispatch} from 'react-redux';
 import Button from '../../../components/Button';
@@ -10,6 +11,7 @@ import {namesAdded, namesOf} from '../../../store/toolbox/roster';
 
 export default function NameEntry({players}) {
   const dispatch = useDispatch();
+  const navigation = useNavigation();
   const [typed, setTyped] = useState('');
   const room = MAX_PLAYERS - namesOf(players).length;
   const names = splitNames(typed);
@@ -20,6 +22,9 @@ export default function NameEntry({players}) {
     dispatch(namesAdded(names.slice(0, room)));
     setTyped(names.slice(room).join(', '));
   }
+
+  // Going back adds a name that was typed, rather than losing it.
+  useEffect(() => navigation.addListener('beforeRemove', add));
 
   return (
     <Field
@@ -38,6 +43,7 @@ export default function NameEntry({players}) {
           autoCorrect={false}
           returnKeyType="next"
           submitBehavior="submit"
+          blurOnSubmit={false}
           value={typed}
           onChange={setTyped}
           onSubmitEditing={add}

@@ -15,11 +15,15 @@ import PlayerToken from '../PlayerToken';
 import {MoveButtons} from '../SortablePlayers';
 import {nameOf} from '../wording';
 
-function PlayerForm({player, players, onSave, onReorder, onRemove}) {
+function PlayerForm({player, players, onEdit, onReorder, onRemove, onClose}) {
   const [name, setName] = useState(player.name);
-  const [color, setColor] = useState(player.color);
+  const {color} = player;
   const seat = players.findIndex(({id}) => id === player.id) + 1;
-  const save = () => onSave({id: player.id, name: tidyName(name), color});
+
+  function rename(typed) {
+    setName(typed);
+    onEdit({...player, name: tidyName(typed)});
+  }
 
   return (
     <>
@@ -30,8 +34,7 @@ function PlayerForm({player, players, onSave, onReorder, onRemove}) {
         autoCorrect={false}
         maxLength={MAX_NAME_LENGTH}
         value={name}
-        onChange={setName}
-        onSubmitEditing={save}
+        onChange={rename}
       />
       <Field label="Colour" hint="Taking someone's colour gives them yours.">
         <Row wrap gap="xs" role="radiogroup" aria-label="Colour">
@@ -41,7 +44,7 @@ function PlayerForm({player, players, onSave, onReorder, onRemove}) {
               role="radio"
               label={`${paint.name} ${index + 1}`}
               aria-checked={index === color}
-              onPress={() => setColor(index)}
+              onPress={() => onEdit({...player, color: index})}
               style={[styles.swatch, index === color && styles.chosen]}>
               <PlayerToken player={{color: index}} size={34} />
             </Touchable>
@@ -61,7 +64,7 @@ function PlayerForm({player, players, onSave, onReorder, onRemove}) {
           disabled={!canLeave(players, player)}
           onPress={() => onRemove(player)}
         />
-        <Button fill title="Save" onPress={save} />
+        <Button fill title="Done" onPress={onClose} />
       </Row>
     </>
   );
@@ -70,7 +73,7 @@ function PlayerForm({player, players, onSave, onReorder, onRemove}) {
 export default function PlayerSheet({visible, onClose, ...form}) {
   return (
     <Sheet surface="navy" title="Edit player" {...{visible, onClose}}>
-      <PlayerForm {...form} />
+      <PlayerForm onClose={onClose} {...form} />
     </Sheet>
   );
 }

@@ -5,6 +5,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import Chip from '../../../components/Chip';
 import ListRow from '../../../components/ListRow';
 import Screen from '../../../components/Screen';
+import {findPlayer} from '../../../store/toolbox/player';
 import {
   canLeave,
   playerEdited,
@@ -104,15 +105,14 @@ export default function Roster() {
         footer={<RosterOptions onClearNames={clearNames} />}
       />
       <PlayerSheet
-        {...sheet}
+        visible={sheet.visible}
+        // A removed player stays on the sheet while it slides away.
+        player={findPlayer(players, sheet.player?.id) ?? sheet.player}
         players={players}
         onClose={closeSheet}
         onReorder={arrange}
         onRemove={remove}
-        onSave={edits => {
-          dispatch(playerEdited(edits));
-          closeSheet();
-        }}
+        onEdit={edited => dispatch(playerEdited(edited))}
       />
     </Screen>
   );

@@ -1,13 +1,11 @@
 import {segmentAt} from '@tablemoot/rules/wheel';
 import {useCallback, useRef, useState} from 'react';
-import {StyleSheet} from 'react-native';
 import {useAnimatedReaction} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import Column from '../../../components/Column';
 import Text from '../../../components/Text';
 import {useServices} from '../../../context/ServicesContext';
 import NamePlate, {usePlateHeight} from '../NamePlate';
-import Confetti from '../picker/Confetti';
 import Pop from '../picker/Pop';
 import {joinFacts} from '../wording';
 
@@ -46,8 +44,7 @@ export default function Readout({picker, spinner}) {
   if (picker.isRunning) return <Passing {...spinner} />;
   if (picker.result)
     return (
-      <Pop style={styles.aboveWheel}>
-        {!picker.drawnAt && <Confetti />}
+      <Pop>
         <NamePlate
           testID="picker-result"
           role="alert"
@@ -67,7 +64,3 @@ export default function Readout({picker, spinner}) {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  aboveWheel: {zIndex: 1},
-});

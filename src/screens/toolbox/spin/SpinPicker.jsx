@@ -3,6 +3,7 @@ import {useSelector} from 'react-redux';
 import Column from '../../../components/Column';
 import {selectPlaying} from '../../../store/toolbox/roster';
 import {spacing} from '../../../theme';
+import Confetti from '../picker/Confetti';
 import PickerScreen from '../picker/PickerScreen';
 import {usePicker} from '../picker/usePicker';
 import {useSize} from '../picker/useSize';
@@ -23,7 +24,12 @@ export default function SpinPicker() {
       action={{title: 'Spin the wheel', onPress: spinner.spin}}>
       <Column fill style={styles.body}>
         <Readout picker={picker} spinner={spinner} />
-        <Column fill centred onLayout={onLayout} style={styles.room}>
+        <Column
+          fill
+          centred
+          testID="wheel-room"
+          onLayout={onLayout}
+          style={styles.room}>
           {room && (
             <Wheel
               spinner={spinner}
@@ -32,6 +38,7 @@ export default function SpinPicker() {
               size={Math.min(room.width, room.height)}
             />
           )}
+          {picker.result && !picker.drawnAt && <Confetti />}
         </Column>
       </Column>
     </PickerScreen>

@@ -7,8 +7,9 @@ import Column from '../../../components/Column';
 import {DieIcon} from '../../../components/Glyphs';
 import {colors, radii} from '../../../theme';
 import {stageColors} from '../../../themeToolbox';
+import {HUB_SHARE} from './SegmentLabel';
 import {useFlick} from './useFlick';
-import WheelFace, {HUB_SHARE} from './WheelFace';
+import WheelFace from './WheelFace';
 
 export const POINTER_OVERHANG = 22;
 const POINTER_BOX = 60;

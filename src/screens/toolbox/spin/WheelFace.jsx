@@ -1,16 +1,13 @@
 import {memo} from 'react';
-import {StyleSheet} from 'react-native';
 import Svg, {Circle, Path} from 'react-native-svg';
-import Row from '../../../components/Row';
 import {colors} from '../../../theme';
 import {stageColors} from '../../../themeToolbox';
-import Lettering, {sizeToFit} from '../Lettering';
-import {numberOf, paintOf} from '../wording';
+import {paintOf} from '../wording';
+import SegmentLabel from './SegmentLabel';
 
 // In the drawing's units, where the whole wheel has a radius of 100.
 const FACE = 93;
 const PEGS = 96.5;
-export const HUB_SHARE = 0.2;
 
 function pointAt(share, radius) {
   const angle = share * 2 * Math.PI;
@@ -26,73 +23,6 @@ export function wedge(index, count, radius) {
   return `M0 0L${start}${arc} ${middle}${arc} ${end}Z`;
 }
 
-// Names are native text, which can cut a long one short and draw any emoji.
-function Label({player, index, count, radius, isDimmed}) {
-  const {text} = paintOf(player);
-  const largest = radius * Math.min(0.15, 1.9 / count);
-  const outer = radius * 0.88;
-  // The label ends where its segment gets narrower than its letters.
-  const inner = Math.max(radius * (HUB_SHARE + 0.05), (largest * count) / 6.5);
-  const width = outer - inner;
-  const bearing = ((index + 0.5) * 360) / count;
-  const numberSize = radius * Math.min(0.36, 2.8 / count);
-
-  if (!player.name)
-    return (
-      <Lettering
-        size={numberSize}
-        color={text}
-        style={[
-          styles.label,
-          isDimmed && styles.dimmed,
-          {
-            transform: [
-              {rotate: `${bearing}deg`},
-              {translateY: numberSize * 0.75 - outer},
-            ],
-          },
-        ]}>
-        {numberOf(player)}
-      </Lettering>
-    );
-
-  const transform = [
-    {rotate: `${bearing - 90}deg`},
-    {translateX: inner + width / 2},
-  ];
-  return (
-    <Row
-      gap="xs"
-      style={[styles.label, isDimmed && styles.dimmed, {width, transform}]}>
-      <Lettering
-        size={sizeToFit(player.name, width - largest, {
-          min: Math.min(14, largest),
-          max: largest,
-        })}
-        color={text}
-        align="right"
-        numberOfLines={count <= 8 ? 2 : 1}
-        style={styles.name}>
-        {player.name}
-      </Lettering>
-      <Row
-        style={[
-          styles.number,
-          {
-            width: largest * 1.1,
-            height: largest * 1.1,
-            borderRadius: largest,
-            backgroundColor: text,
-          },
-        ]}>
-        <Lettering size={largest * 0.66} color={paintOf(player).fill}>
-          {numberOf(player)}
-        </Lettering>
-      </Row>
-    </Row>
-  );
-}
-
 function WheelFace({players, winnerId, size}) {
   const count = players.length;
   const isDimmed = player => Boolean(winnerId) && player.id !== winnerId;
@@ -105,7 +35,7 @@ function WheelFace({players, winnerId, size}) {
             key={player.id}
             d={wedge(index, count, FACE)}
             fill={paintOf(player).fill}
-            fillOpacity={isDimmed(player) ? 0.4 : 1}
+            fillOpacity={isDimmed(player) ? 0.28 : 1}
             stroke={stageColors.ground}
             strokeWidth={count > 1 ? 1 : 0}
           />
@@ -118,7 +48,7 @@ function WheelFace({players, winnerId, size}) {
         })}
       </Svg>
       {players.map((player, index) => (
-        <Label
+        <SegmentLabel
           key={player.id}
           radius={size / 2}
           isDimmed={isDimmed(player)}
@@ -130,10 +60,3 @@ function WheelFace({players, winnerId, size}) {
 }
 
 export default memo(WheelFace);
-
-const styles = StyleSheet.create({
-  label: {position: 'absolute'},
-  dimmed: {opacity: 0.8},
-  name: {flex: 1},
-  number: {justifyContent: 'center'},
-});

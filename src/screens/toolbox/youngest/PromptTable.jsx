@@ -10,6 +10,7 @@ import Text from '../../../components/Text';
 import {colors, radii, shadows, spacing} from '../../../theme';
 import {useEntrance} from '../picker/useEntrance';
 import PlayerToken from '../PlayerToken';
+import {useAnnouncement} from '../useAnnouncement';
 import {nameOf} from '../wording';
 
 function PromptCard({text, footnote}) {
@@ -36,8 +37,9 @@ function PromptCard({text, footnote}) {
 /** The card that is face up, and the players to choose from by it. */
 export default function PromptTable({deck, players, onChoose}) {
   const {turned, faceUp: prompt} = deck;
+  useAnnouncement(prompt);
   return (
-    <ScrollBody>
+    <ScrollBody contentStyle={styles.table}>
       <Column style={styles.deck}>
         <View style={[StyleSheet.absoluteFill, styles.underneath]} />
         <PromptCard
@@ -75,7 +77,8 @@ export default function PromptTable({deck, players, onChoose}) {
 }
 
 const styles = StyleSheet.create({
-  deck: {flexGrow: 1, marginHorizontal: spacing.sm},
+  table: {justifyContent: 'center'},
+  deck: {flexGrow: 1, maxHeight: 340, marginHorizontal: spacing.sm},
   underneath: {
     borderRadius: radii.xl,
     backgroundColor: colors.amber,

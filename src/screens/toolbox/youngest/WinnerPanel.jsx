@@ -5,7 +5,6 @@ import Text from '../../../components/Text';
 import {radii, spacing} from '../../../theme';
 import Lettering, {sizeToFit} from '../Lettering';
 import Confetti from '../picker/Confetti';
-import Flood from '../picker/Flood';
 import Pop from '../picker/Pop';
 import PlayerToken from '../PlayerToken';
 import {headlineOf, joinFacts, paintOf} from '../wording';
@@ -17,10 +16,13 @@ export default function WinnerPanel({result, drawnAt}) {
   const [name, detail] = headlineOf(result);
   return (
     <ScrollBody contentStyle={styles.body}>
-      <Column centred style={styles.panel}>
-        <Flood x="50%" y="50%" color={fill} />
+      <Pop style={[styles.panel, {backgroundColor: fill}]}>
         {!drawnAt && <Confetti />}
-        <Pop testID="picker-result" role="alert" style={styles.words}>
+        <Column
+          centred
+          testID="picker-result"
+          role="alert"
+          style={styles.words}>
           <PlayerToken inverted player={winner} size={height * 0.11} />
           <Lettering
             size={sizeToFit(name, width - 3 * spacing.xl, {min: 28, max: 72})}
@@ -35,16 +37,21 @@ export default function WinnerPanel({result, drawnAt}) {
           <Text color={text} align="center" style={styles.note}>
             {result.note}
           </Text>
-        </Pop>
-      </Column>
+        </Column>
+      </Pop>
     </ScrollBody>
   );
 }
 
 const styles = StyleSheet.create({
   body: {paddingTop: spacing.sm},
-  panel: {flexGrow: 1, overflow: 'hidden', borderRadius: radii.xl},
-  words: {alignSelf: 'stretch', alignItems: 'center', padding: spacing.md},
+  panel: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.xl,
+  },
+  words: {padding: spacing.md},
   name: {maxWidth: '100%', marginTop: spacing.sm},
   note: {marginTop: spacing.sm},
 });

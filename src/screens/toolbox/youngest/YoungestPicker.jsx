@@ -3,7 +3,7 @@ import {drawOne} from '@tablemoot/rules/draw';
 import {startingFrom} from '@tablemoot/rules/lineup';
 import {nextPrompt} from '@tablemoot/rules/prompts';
 import {useState} from 'react';
-import {AccessibilityInfo, Keyboard} from 'react-native';
+import {Keyboard} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import SegmentedTabs from '../../../components/SegmentedTabs';
 import {useServices} from '../../../context/ServicesContext';
@@ -67,10 +67,8 @@ export default function YoungestPicker() {
   }
 
   function turnCard() {
-    const prompt = nextPrompt(deck.turned, randomUint32);
-    dispatch(promptTurned(prompt));
+    dispatch(promptTurned(nextPrompt(deck.turned, randomUint32)));
     haptics.tap();
-    AccessibilityInfo.announceForAccessibility(prompt);
   }
 
   const isPrompt = method === 'prompt';

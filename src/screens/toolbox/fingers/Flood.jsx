@@ -1,14 +1,14 @@
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import Animated, {Easing, useAnimatedStyle} from 'react-native-reanimated';
-import {useEntrance} from './useEntrance';
+import {useEntrance} from '../picker/useEntrance';
 
-const SPILL = Easing.inOut(Easing.quad);
+const SPILL = Easing.in(Easing.quad);
 
 /** A colour that spreads from `x`, `y` until it fills its parent, which clips it. */
 export default function Flood({x, y, color}) {
   const {width, height} = useWindowDimensions();
   const radius = Math.hypot(width, height);
-  const spread = useEntrance(800, SPILL);
+  const spread = useEntrance(700, SPILL);
   const motion = useAnimatedStyle(() => ({
     transform: [{scale: 0.05 + 0.95 * spread.get()}],
   }));
