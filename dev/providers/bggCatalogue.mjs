@@ -81,3 +81,10 @@ export const COLLECTIONS = new Map([
 
 /** This user's collection never leaves the queue. */
 export const ALWAYS_QUEUED = 'stillqueued';
+
+/** The barcodes on three real boxes. */
+export const BOX_CODES = {
+  Everdell: '610585962435',
+  Pictomania: '3760175510588',
+  Condottiere: '9781589943377',
+};

@@ -1,4 +1,4 @@
-import {GAMES} from '../providers/bggCatalogue.mjs';
+import {BOX_CODES, GAMES} from '../providers/bggCatalogue.mjs';
 
 const everyNth = (step, first) => GAMES.filter((_, i) => i % step === first);
 
@@ -11,9 +11,13 @@ const SHELVES = {
   tomas: {games: everyNth(8, 3), isPublic: false},
 };
 
+// The other boxes stay unknown, so both outcomes of a scan can be tried.
+const SCANNED = {Everdell: BOX_CODES.Everdell};
+
 async function fillShelf(person, {games, isPublic}) {
   if ((await person.get('/api/collection')).items.length > 0) return;
-  for (const game of games) await person.put(`/api/collection/${game.id}`);
+  for (const {id, name} of games)
+    await person.put(`/api/collection/${id}`, {barcode: SCANNED[name]});
   await person.patch('/api/me', {collectionPublic: isPublic});
 }
 

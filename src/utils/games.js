@@ -15,6 +15,11 @@ export const formatPlayTime = ({playTime}) =>
 
 export const formatRating = ({rating}) => (rating ? rating.toFixed(1) : null);
 
+export function formatYear({year}) {
+  if (!year) return null;
+  return year < 0 ? `${-year} BCE` : String(year);
+}
+
 /** "2–4 players · 45 min · ★ 7.7", which wraps only between its facts. */
 export const summarizeGame = (game, ratingMark = '★') =>
   [

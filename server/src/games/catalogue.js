@@ -8,28 +8,31 @@ const REFRESHED_EACH_HOUR = 200;
 const isFresh = sql`g.fetched_at > now() - interval '30 days'`;
 
 // In id order, so that two writers cannot deadlock.
-const insertGames = games => sql`
+const insertGames = (games, fetchedAt) => sql`
   INSERT INTO games (id, name, sort_name, year, min_players, max_players, play_time,
-    rating, rating_count, thumb_url)
-  SELECT DISTINCT ON (id) * FROM json_to_recordset(${JSON.stringify(
+    rating, rating_count, thumb_url, fetched_at)
+  SELECT DISTINCT ON (id) *, ${fetchedAt}::timestamptz FROM json_to_recordset(${JSON.stringify(
     games.map(game => ({...game, sortName: foldText(game.name)})),
   )}) AS game (id int, name text, "sortName" text, year int, "minPlayers" int,
     "maxPlayers" int, "playTime" int, rating float8, "ratingCount" int, "thumbUrl" text)
   ORDER BY id`;
 
-/** For a collection's rows, which describe one edition and so replace nothing. */
+/**
+ * For a collection's rows. Their year and picture are one edition's, so they
+ * replace nothing, and count as stale until a search or refresh replaces them.
+ */
 export const saveUnknownGames = (db, games) =>
-  db.run(sql`${insertGames(games)} ON CONFLICT DO NOTHING`);
+  db.run(sql`${insertGames(games, new Date(0))} ON CONFLICT DO NOTHING`);
 
 async function fetchGames({db, bgg}, ids, deadline) {
   for await (const games of bgg.things(ids, deadline)) {
     await db.run(sql`
-      ${insertGames(games)}
+      ${insertGames(games, new Date())}
       ON CONFLICT (id) DO UPDATE SET name = excluded.name, sort_name = excluded.sort_name,
         year = excluded.year, min_players = excluded.min_players,
         max_players = excluded.max_players, play_time = excluded.play_time,
         rating = excluded.rating, rating_count = excluded.rating_count,
-        thumb_url = excluded.thumb_url, fetched_at = now()`);
+        thumb_url = excluded.thumb_url, fetched_at = excluded.fetched_at`);
   }
 }
 
