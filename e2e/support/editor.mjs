@@ -1,4 +1,5 @@
 import {dayFromNow} from '../../dev/samples.mjs';
+import {openHostTool} from './events.mjs';
 import {pickDate, pickPlace} from './fields.mjs';
 import {test as base} from './test.mjs';
 
@@ -10,7 +11,8 @@ export async function openEditor(phone) {
 /** Chooses "Edit event" or "Host again" on an event's screen. */
 export async function openEditorFrom(phone, event, action) {
   await phone.openLink(`/e/${event.id}`);
-  await phone.button(action).click();
+  if (action === 'Host again') await openHostTool(phone, action);
+  else await phone.button('Edit').click();
   await phone.heading(action).waitFor();
 }
 
