@@ -1,8 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {act, formGroup} from '../server/test/groups/support.js';
+import {fillEssentials} from './support/editor.mjs';
+import {openPicker, pickerField} from './support/fields.mjs';
+import {openGroup, openGroupsTab} from './support/groups.mjs';
 import {signInThroughScreens} from './support/signIn.mjs';
 import {expect, test} from './support/test.mjs';
-import {openGroup, openGroupsTab} from './support/groups.mjs';
 
 test('a new account creates, edits and deletes a group', async ({
   signUp,
@@ -184,6 +186,31 @@ test('an owner hands the group over in order to leave', async ({
 
   await phone.text('Cy Twombly').click();
   await expect(phone.heading('Cy Twombly')).toBeVisible();
+});
+
+test('an event hosted from a group appears in it', async ({
+  signUp,
+  openPhone,
+}) => {
+  const ada = await signUp('Ada Byron', {tier: 'basic'});
+  const group = await formGroup(ada);
+  await formGroup(ada, [], {name: 'Office Lunch League'});
+  const phone = await openGroup(openPhone, ada, group);
+  await phone.button('Host an event').click();
+  await expect(pickerField(phone, 'Group')).toHaveText(group.name);
+  await fillEssentials(phone, {title: 'First night'});
+
+  const sheet = await openPicker(phone, 'Group');
+  await expect(sheet.getByText('Office Lunch League')).toBeVisible();
+  await phone.review('group-picker');
+  await sheet.getByText(group.name).click();
+  await phone.button('Save').click();
+  await expect(phone.heading('First night')).toBeVisible();
+  await phone.button('Back').click();
+  await expect(phone.getByRole('button', {name: 'First night'})).toBeVisible();
+
+  await phone.button('Chat').click();
+  await expect(phone.field('Message')).toBeVisible();
 });
 
 test('offline, a group stays readable and its edits are disabled', async ({

@@ -36,7 +36,7 @@ test('an admin sets up a weekly night, changes it and stops it', async ({
 
   await expect(phone.text(`Every ${WEEKDAYS[weekday]}, 19:00`)).toBeVisible();
   await phone.review('group-events');
-  await phone.button('See all events').click();
+  await phone.button('All events').click();
   await expect(phone.text('Midweek meeples').first()).toBeVisible();
   await phone.review('group-all-events');
   await phone.button('Back').click();

@@ -9,7 +9,9 @@ import {tellFormerMembers} from './notices.js';
 /** Each announcement checks its watchers anew, which closes the screens of those who lost access. */
 async function recheckOpenScreens(tx, groupId) {
   const records = await tx.many(sql`
-    SELECT 'event' AS type, id FROM events WHERE group_id = ${groupId} AND ends_at > now()`);
+    SELECT 'event' AS type, id FROM events WHERE group_id = ${groupId} AND ends_at > now()
+    UNION ALL
+    SELECT 'plan', id FROM planning_sessions WHERE group_id = ${groupId} AND status = 'open'`);
   for (const {type, id} of records) announceChange(tx, type, id);
   announceChange(tx, 'group', groupId);
 }

@@ -7,7 +7,9 @@ import {act, formGroup, noticesOf, rosterOf, signUpAll} from './support.js';
 const server = await startTestServer();
 
 async function setUp(fields) {
-  const [ada, bo, cy] = await signUpAll(server, ['Ada', 'Bo', 'Cy']);
+  const [ada, bo, cy] = await signUpAll(server, ['Ada', 'Bo', 'Cy'], {
+    tier: 'basic',
+  });
   const group = await formGroup(ada, [bo, cy], fields);
   async function hostEvent(host, eventFields) {
     const {id} = await host.post(
@@ -48,12 +50,14 @@ for (const [way, goOut] of Object.entries(WAYS_OUT)) {
 test("a banned member's open socket is told once and hears nothing more", async () => {
   const {ada, bo, cy, group, hostEvent} = await setUp({joinPolicy: 'open'});
   const event = await hostEvent(ada);
+  const plan = await ada.post(`${group.path}/plans`, {title: 'Spring night'});
   const [banned, staying] = await Promise.all([bo, cy].map(server.connect));
   await banned.emitWithAck('watch', {type: 'group', id: group.id});
   await banned.emitWithAck('watch', {type: 'event', id: event.id});
+  await banned.emitWithAck('watch', {type: 'plan', id: plan.id});
 
   await act(ada, group, 'ban', bo);
-  for (const {id} of [group, event])
+  for (const {id} of [group, event, plan])
     await banned.hears('revoked', record => record.id === id);
 
   await staying.emitWithAck('watch', {type: 'group', id: group.id});
@@ -100,7 +104,9 @@ test("a departed member's own event leaves the group, and its players keep their
 test('deleting a group tells its members and keeps their events', async () => {
   const {ada, bo, group, hostEvent} = await setUp();
   const event = await hostEvent(bo);
+  const plan = await ada.post(`${group.path}/plans`, {title: 'Spring night'});
   await ada.delete(group.path);
+  await assert.rejects(ada.get(`/api/plans/${plan.id}`), {status: 404});
   await assert.rejects(bo.get(group.path), {status: 404});
   assert.deepEqual(await noticesOf(bo), ['The owner deleted this group.']);
   const {status, groupId} = await bo.get(event.path);

@@ -7,6 +7,7 @@ import ScrollBody from '../../components/ScrollBody';
 import {useLiveRecord} from '../../hooks/useLiveRecord';
 import {useRefreshOnFocus} from '../../hooks/useRefreshOnFocus';
 import {groupQuery} from '../../services/groups';
+import GroupPlans from '../planning/GroupPlans';
 import GroupActions from './GroupActions';
 import GroupCard from './GroupCard';
 import GroupMenu from './GroupMenu';
@@ -26,6 +27,7 @@ function ForMembers({group}) {
         <MembersCard title="Join requests" status="pending" group={group} />
       )}
       <UpcomingEvents groupId={group.id} />
+      <GroupPlans groupId={group.id} />
       <ScheduleCard group={group} />
       <MembersCard title="Members" status="active" group={group} />
     </>

@@ -1,9 +1,8 @@
+import {countOf} from '@tablemoot/rules/text';
+import {useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
 import CheckIcon from 'react-native-heroicons/outline/CheckIcon';
 import UserGroupIcon from 'react-native-heroicons/outline/UserGroupIcon';
-import {countOf} from '@tablemoot/rules/text';
-import {useQuery} from '@tanstack/react-query';
-import Button from '../../components/Button';
 import IconDisc from '../../components/IconDisc';
 import ListRow from '../../components/ListRow';
 import PickerField from '../../components/PickerField';
@@ -12,6 +11,7 @@ import Sheet from '../../components/Sheet';
 import Text from '../../components/Text';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {groupQuery, myGroupsQuery} from '../../services/groups';
+import ShowMore from '../planning/ShowMore';
 import GroupAvatar from './GroupAvatar';
 
 /** Picks one of my groups, or none. `value` is its id or null. */
@@ -43,10 +43,7 @@ export default function GroupField({value, onChange, error}) {
         onPress={() => setOpen(true)}
         onClear={() => onChange(null)}
       />
-      <Sheet
-        visible={isOpen}
-        onClose={() => setOpen(false)}
-        title="Choose a group">
+      <Sheet visible={isOpen} onClose={() => setOpen(false)} title="Group">
         {!groups && <QueryFallback query={mine} />}
         {groups?.length === 0 && (
           <Text tone="quiet">
@@ -65,15 +62,7 @@ export default function GroupField({value, onChange, error}) {
             onPress={() => choose(group.id)}
           />
         ))}
-        {mine.hasNextPage && (
-          <Button
-            needsServer
-            variant="secondary"
-            title="Show more"
-            busy={mine.isFetchingNextPage}
-            onPress={mine.fetchNextPage}
-          />
-        )}
+        <ShowMore query={mine} title="More groups" />
       </Sheet>
     </>
   );

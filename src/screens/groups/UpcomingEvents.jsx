@@ -3,14 +3,13 @@ import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import EventCard from '../../components/EventCard';
+import ListHeading from '../../components/ListHeading';
 import QueryFallback from '../../components/QueryFallback';
-import Row from '../../components/Row';
 import Skeleton from '../../components/Skeleton';
 import Text from '../../components/Text';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {useRefreshOnFocus} from '../../hooks/useRefreshOnFocus';
 import {groupEventsQuery} from '../../services/groups';
-import SeeAllButton from './SeeAllButton';
 
 const EVENTS_SHOWN = 2;
 
@@ -45,17 +44,15 @@ export default function UpcomingEvents({groupId}) {
 
   return (
     <>
-      <Row spread>
-        <Text role="heading" variant="heading">
-          Upcoming events
-        </Text>
-        {events.length > EVENTS_SHOWN && (
-          <SeeAllButton
-            things="events"
-            onPress={() => navigation.navigate('GroupEvents', {id: groupId})}
-          />
-        )}
-      </Row>
+      <ListHeading
+        title="Upcoming events"
+        action={
+          events.length > EVENTS_SHOWN && {
+            label: 'All events',
+            onPress: () => navigation.navigate('GroupEvents', {id: groupId}),
+          }
+        }
+      />
       {events.slice(0, EVENTS_SHOWN).map(event => (
         <EventCard key={event.id} event={event} />
       ))}

@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
+import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import Column from '../../../components/Column';
 import QueryFallback from '../../../components/QueryFallback';
 import Skeleton from '../../../components/Skeleton';
 import {usePagedQuery} from '../../../hooks/usePagedQuery';
 import {membersQuery} from '../../../services/groups';
-import SeeAllButton from '../SeeAllButton';
 import MemberControls from './MemberControls';
 import MemberRow from './MemberRow';
 
@@ -16,18 +16,7 @@ export default function MembersCard({group, status, title}) {
   const query = usePagedQuery(membersQuery(group.id, status));
   const people = query.data;
   return (
-    <Card
-      title={title}
-      aside={
-        people?.length > PEOPLE_SHOWN && (
-          <SeeAllButton
-            things={title.toLowerCase()}
-            onPress={() =>
-              navigation.navigate('GroupMembers', {id: group.id, status})
-            }
-          />
-        )
-      }>
+    <Card title={title}>
       {people ? (
         <Column gap="sm">
           {people.slice(0, PEOPLE_SHOWN).map(member => (
@@ -38,6 +27,15 @@ export default function MembersCard({group, status, title}) {
         </Column>
       ) : (
         <QueryFallback query={query} skeleton={<Skeleton count={1} />} />
+      )}
+      {people?.length > PEOPLE_SHOWN && (
+        <Button
+          variant="secondary"
+          title={`All ${title.toLowerCase()}`}
+          onPress={() =>
+            navigation.navigate('GroupMembers', {id: group.id, status})
+          }
+        />
       )}
     </Card>
   );

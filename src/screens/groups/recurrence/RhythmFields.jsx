@@ -7,6 +7,7 @@ import {StyleSheet} from 'react-native';
 import ChoiceField, {optionsOf} from '../../../components/ChoiceField';
 import Row from '../../../components/Row';
 import TimeField from '../../../components/TimeField';
+import TimezoneField from '../../editor/TimezoneField';
 import {endTimeOf, minutesBetween} from './clockTimes';
 
 const DAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0].map(value => ({
@@ -52,6 +53,7 @@ export default function RhythmFields({form}) {
           error={duration.error}
         />
       </Row>
+      <TimezoneField {...form.field('timezone')} />
     </>
   );
 }
