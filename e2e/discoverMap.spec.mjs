@@ -1,4 +1,6 @@
 import {hostIn, TOWNS} from './support/discover.mjs';
+import {fillEssentials, openEditor, saveEvent} from './support/editor.mjs';
+import {openPicker} from './support/fields.mjs';
 import {expect, test} from './support/test.mjs';
 
 test('a pin shows its card, and reaches every event that shares it', async ({
@@ -63,4 +65,33 @@ test("the preview's map keeps true positions as it pans and zooms", async ({
   await expect
     .poll(async () => (await pins())[1].x - centre.x)
     .toBeGreaterThan(60);
+});
+
+test("dragging the preview's pin to the right moves an event due east", async ({
+  openPhone,
+  signUp,
+}) => {
+  const town = TOWNS.barstow;
+  const phone = await openPhone({person: await signUp('Ada')});
+  await openEditor(phone);
+  await fillEssentials(phone, {
+    place: {address: `1 Main St, ${town.name}`, town: town.name},
+  });
+
+  await openPicker(phone, 'Place');
+  const pin = phone.getByRole('img', {name: 'Pin', exact: true});
+  await pin.hover();
+  const {x, y, width, height} = await pin.boundingBox();
+  await phone.mouse.down();
+  await phone.mouse.move(x + width / 2 + 50, y + height / 2, {steps: 10});
+  await phone.mouse.up();
+  await expect
+    .poll(async () => (await pin.boundingBox()).x)
+    .toBeCloseTo(x + 50, 0);
+  await phone.review('map-pin');
+  await phone.button('Confirm place').click();
+
+  const {location} = await saveEvent(phone);
+  expect(location.lat).toBeCloseTo(town.lat, 3);
+  expect(location.lon).toBeGreaterThan(town.lon + 0.0005);
 });
