@@ -1,4 +1,6 @@
-import {boolean, mixed, number} from 'yup';
+import {boolean, mixed, number, setLocale} from 'yup';
+
+setLocale({mixed: {notNull: ({path}) => `${path} needs a value.`}});
 
 // PostgreSQL can store neither a NUL nor half of a surrogate pair.
 const UNSTORABLE = /\0|[\ud800-\udfff]/u;
@@ -96,6 +98,12 @@ export const localDate = label =>
     matches: value =>
       /^2\d{3}-\d\d-\d\d$/.test(value) && isOnTheCalendar(`${value}T00:00`),
     message: `${label} must be a real date, written like 2027-03-10.`,
+  });
+
+export const clockTime = label =>
+  patterned(label, {
+    matches: value => /^([01]\d|2[0-3]):[0-5]\d$/.test(value),
+    message: `${label} must be a time, written like 19:00.`,
   });
 
 /** A wall-clock time with no zone. */
