@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {isAdmin} from '@tablemoot/rules/groups';
 import {countOf} from '@tablemoot/rules/text';
-import {lowestTierAllowing, tierAllows, TIERS} from '@tablemoot/rules/tiers';
 import {useQuery} from '@tanstack/react-query';
 import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
 import Button from '../../components/Button';
@@ -10,8 +9,8 @@ import ListRow from '../../components/ListRow';
 import QueryFallback from '../../components/QueryFallback';
 import Skeleton from '../../components/Skeleton';
 import Text from '../../components/Text';
-import {useAccount} from '../../hooks/useAccount';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
+import {usePaidScreen} from '../../hooks/usePaidScreen';
 import {groupQuery} from '../../services/groups';
 import {groupPlansQuery} from '../../services/planning';
 import PlanStatus from './PlanStatus';
@@ -20,19 +19,10 @@ import {useDateName} from './useDateName';
 
 export default function GroupPlans({groupId}) {
   const navigation = useNavigation();
-  const {tier} = useAccount();
+  const planning = usePaidScreen('planning', 'A planning session');
   const nameDate = useDateName();
   const mayOpen = isAdmin(useQuery(groupQuery(groupId)).data?.myRole);
   const plans = usePagedQuery(groupPlansQuery(groupId));
-
-  function startPlan() {
-    const perk = 'planning';
-    if (tierAllows(tier, perk))
-      return navigation.navigate('PlanEditor', {groupId});
-    const requiredTier = lowestTierAllowing(perk);
-    const reason = `A planning session needs the ${TIERS[requiredTier].label} plan.`;
-    navigation.navigate('Upgrade', {reason, perk, requiredTier});
-  }
 
   const summarize = ({finalStart, dateCount, gameCount}) =>
     finalStart
@@ -68,7 +58,7 @@ export default function GroupPlans({groupId}) {
           variant="secondary"
           icon={PlusIcon}
           title="Plan a night"
-          onPress={startPlan}
+          onPress={() => planning.open('PlanEditor', {groupId})}
         />
       )}
     </Card>

@@ -1,1 +1,9 @@
-export default [];
+import FinalizePlan from './FinalizePlan';
+import Plan from './Plan';
+import PlanEditor from './PlanEditor';
+
+export default [
+  {name: 'Plan', component: Plan},
+  {name: 'PlanEditor', component: PlanEditor},
+  {name: 'FinalizePlan', component: FinalizePlan},
+];

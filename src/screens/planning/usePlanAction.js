@@ -1,0 +1,20 @@
+import {useConfirm} from '../../context/ConfirmContext';
+import {useServerAction} from '../../hooks/useServerAction';
+import {planQuery} from '../../services/planning';
+
+/**
+ * One edit to a plan, sent as `send(plan.id, input)`. `runAfter(question, input)`
+ * asks first, for an edit that destroys something.
+ */
+export function usePlanAction(plan, send) {
+  const confirm = useConfirm();
+  const action = useServerAction(input => send(plan.id, input), {
+    refreshes: [planQuery(plan.id).queryKey],
+  });
+  return {
+    ...action,
+    async runAfter(question, input) {
+      if (await confirm({...question, destructive: true})) action.run(input);
+    },
+  };
+}
