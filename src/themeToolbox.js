@@ -2,7 +2,6 @@ import {colors} from './theme';
 
 export const stageColors = {
   ground: '#141C33',
-  dim: 'rgba(20, 28, 51, 0.66)',
 };
 
 const bright = (name, fill) => ({name, fill, text: stageColors.ground});

@@ -115,7 +115,7 @@ test('youngest checks what is typed, says when it drew a tie, and remembers only
   await age('Bo').fill('9');
   await age('Cleo').fill('9');
   await age('Dev').fill('10');
-  await expect(phone.text('Give an age up to 120')).toBeVisible();
+  await expect(phone.text('Give an age, or a birthday')).toBeVisible();
   await phone.review('youngest-form');
   await age('Ada').fill('19701201');
   await phone.button('Find the youngest').click();

@@ -1,3 +1,4 @@
+import {hostInSalem} from '../support/events.mjs';
 import {expect, test} from '../support/test.mjs';
 import {
   centreOf,
@@ -157,4 +158,44 @@ test('a damaged record resets that tool alone', async ({openPhone}) => {
   await phone.button("Tonight's draws").click();
   await expect(phone.heading('No draws yet')).toBeVisible();
   await phone.review('draw-history-empty');
+
+  await relaunchInto(phone, 'Score keeper');
+  await phone.field('Score for Bo').fill('8');
+  await phone.evaluate(() => localStorage.setItem('local:roster', '[]'));
+  await relaunchInto(phone, 'Score keeper');
+  await expect(phone.field('Score for Bo')).toHaveValue('8');
+});
+
+test("an event's players reach the wheel offline, and a score sheet in use survives them", async ({
+  openPhone,
+  signUp,
+}) => {
+  const [host, ...guests] = await Promise.all(
+    ['Sam', 'Sam', CROWD[4]].map(name => signUp(name)),
+  );
+  const event = await hostInSalem(host, {playerLimit: 6}, guests);
+  const phone = await openPhone({person: host});
+  await phone.tab('Toolbox').click();
+  await phone.review('toolbox-tab');
+  await phone.button('Random game').click();
+  await phone.button('Back').click();
+  await phone.button('Score keeper').click();
+  await phone.field('Score for Player 2').fill('8');
+
+  await phone.openLink(event.link);
+  await phone.button('Who goes first?').click();
+  await phone.goOffline();
+  await phone.review('first-player');
+  await phone.button('Spin').click();
+  await expect(phone.getByTestId('wheel')).toContainText('Sam 2');
+
+  await phone.relaunch();
+  await phone.tab('Toolbox').click();
+  await phone.button('Score keeper').click();
+  await phone.button('Use it').click();
+  await expect(
+    phone.text('The scores of Player 2 will be cleared.'),
+  ).toBeVisible();
+  await phone.button('Not now').click();
+  await expect(phone.field('Score for Player 2')).toHaveValue('8');
 });

@@ -33,7 +33,9 @@ function DrawRow({draw}) {
         <IconDisc icon={UserGroupIcon} />
       )}
       <Column fill>
-        <Text variant="heading">{headlineOf(draw).join(' ')}</Text>
+        <Text variant="heading">
+          {draw.kind === 'order' ? 'Turn order' : headlineOf(draw).join(' ')}
+        </Text>
         {draw.kind !== 'one' && (
           <Text variant="small">{describeDraw(draw)}</Text>
         )}

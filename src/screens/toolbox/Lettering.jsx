@@ -1,12 +1,13 @@
 import Text from '../../components/Text';
 
 // Rough widths of a bold character, as a share of the font size.
-const widthOf = character => (character.codePointAt(0) < 0x2000 ? 0.58 : 1.1);
+const widthOf = character => (character.codePointAt(0) < 0x2000 ? 0.58 : 1.2);
+const emsOf = text =>
+  Array.from(text).reduce((sum, each) => sum + widthOf(each), 0);
 
 /** The size, within `min` and `max`, at which `text` fits one line of `width`. */
 export function sizeToFit(text, width, {min, max}) {
-  const ems = Array.from(text).reduce((sum, each) => sum + widthOf(each), 0);
-  return Math.max(min, Math.min(max, width / ems));
+  return Math.max(min, Math.min(max, width / emsOf(text)));
 }
 
 /** Heavy text that is sized to the shape it sits on, not to the reader's setting. */
@@ -20,5 +21,16 @@ export default function Lettering({size, style, ...props}) {
       ]}
       {...props}
     />
+  );
+}
+
+/** A name fitted to `width`. It takes a second line only if that splits no word. */
+export function FittedName({name, width, min, max, ...props}) {
+  const size = sizeToFit(name, width, {min, max});
+  const canWrap = size === min && emsOf(name.split(' ')[0]) * size <= width;
+  return (
+    <Lettering size={size} numberOfLines={canWrap ? 2 : 1} {...props}>
+      {name}
+    </Lettering>
   );
 }

@@ -2,7 +2,7 @@ import {StyleSheet, useWindowDimensions} from 'react-native';
 import Column from '../../components/Column';
 import Row from '../../components/Row';
 import {colors, radii, spacing} from '../../theme';
-import Lettering, {sizeToFit} from './Lettering';
+import Lettering, {FittedName} from './Lettering';
 import PlayerToken from './PlayerToken';
 import {nameOf, paintOf} from './wording';
 
@@ -17,9 +17,7 @@ export default function NamePlate({player, caption, muted, ...props}) {
   const height = usePlateHeight();
   const room = useWindowDimensions().width - height * 0.55 - 5 * spacing.md;
   const {fill, text} = muted ? MUTED : paintOf(player);
-  const name = nameOf(player);
   const twoLineSize = (height - CAPTION_SIZE - spacing.md) / 3;
-  const size = sizeToFit(name, room, {min: twoLineSize, max: height * 0.44});
   return (
     <Row
       gap="md"
@@ -27,12 +25,13 @@ export default function NamePlate({player, caption, muted, ...props}) {
       {...props}>
       <PlayerToken inverted={!muted} player={player} size={height * 0.55} />
       <Column fill>
-        <Lettering
-          size={size}
+        <FittedName
+          name={nameOf(player)}
+          width={room}
+          min={twoLineSize}
+          max={height * 0.44}
           color={text}
-          numberOfLines={size > twoLineSize ? 1 : 2}>
-          {name}
-        </Lettering>
+        />
         {Boolean(caption) && (
           <Lettering size={CAPTION_SIZE} color={text} numberOfLines={1}>
             {caption}

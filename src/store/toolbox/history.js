@@ -4,7 +4,7 @@ import {array, number, object, string} from 'yup';
 import {lineupSchema, wholeNumber} from './player';
 
 export const NIGHT_HOURS = 12;
-export const MAX_DRAWS = 300;
+const MAX_DRAWS = 300;
 const LAST_DATE = 8.64e15;
 
 export const METHODS = {

@@ -11,7 +11,7 @@ import {array, boolean, object, string} from 'yup';
 import {drawMade} from './history';
 import {findPlayer, lineupSchema, wholeNumber} from './player';
 
-export const MAX_SET_ASIDE = 5;
+const MAX_SET_ASIDE = 5;
 const FIRST_SEATS = [0, 1, 2, 3];
 
 const playingOf = players => players.filter(player => !player.sitsOut);

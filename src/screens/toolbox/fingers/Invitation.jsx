@@ -53,7 +53,7 @@ export default function Invitation({isTapIn}) {
       <Text tone="quiet" align="center">
         {isTapIn
           ? 'Remember your number. One draw covers everyone, up to 20.'
-          : 'Touch anywhere and hold for three seconds. More than five of you? Tap in.'}
+          : 'Touch anywhere and hold still.\nMore than five of you? Tap in.'}
       </Text>
     </Column>
   );

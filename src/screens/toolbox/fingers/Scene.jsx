@@ -1,5 +1,10 @@
+import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import {numberOf} from '../wording';
 import Backdrop from './Backdrop';
 import Flood from './Flood';
@@ -12,8 +17,13 @@ import {floodOf} from './verdict';
 export default function Scene({round, marks, size, zoom}) {
   const {result, isTapIn} = round;
   const flood = result && floodOf(result);
+  const zoomed = useSharedValue(zoom);
+  useEffect(() => {
+    // A new finger's ring must be under it at once.
+    zoomed.set(zoom === 1 ? 1 : withTiming(zoom));
+  }, [zoomed, zoom]);
   const framing = useAnimatedStyle(() => ({
-    transform: [{scale: zoom === 1 ? 1 : withTiming(zoom)}],
+    transform: [{scale: zoomed.get()}],
   }));
 
   return (

@@ -4,11 +4,11 @@ import {DieIcon} from '../../../components/Glyphs';
 import Row from '../../../components/Row';
 import {colors, radii, shadows, spacing} from '../../../theme';
 import {stageColors} from '../../../themeToolbox';
-import Lettering, {sizeToFit} from '../Lettering';
+import Lettering, {FittedName} from '../Lettering';
 import PlayerToken from '../PlayerToken';
 import {nameOf, paintOf} from '../wording';
 
-const SHORTEST_UPRIGHT = 96;
+const SHORTEST_UPRIGHT = 76;
 
 export function CardBack({size}) {
   return (
@@ -42,13 +42,14 @@ export default function PlayerCard({player, rank, isFirst, size}) {
             {rank}
           </Lettering>
         )}
-        <Lettering
-          size={sizeToFit(name, size.width * 0.48, {min: 13, max: 20})}
+        <FittedName
+          name={name}
+          width={size.width - (rank ? 84 : 44)}
+          min={12}
+          max={20}
           color={text}
-          numberOfLines={2}
-          style={styles.stripName}>
-          {name}
-        </Lettering>
+          style={styles.stripName}
+        />
         <PlayerToken inverted player={player} size={22} />
       </Row>
     );
@@ -67,17 +68,15 @@ export default function PlayerCard({player, rank, isFirst, size}) {
         size={rank ? 22 : unit * 0.36}
         style={rank ? styles.corner : styles.portrait}
       />
-      <Lettering
-        size={sizeToFit(name, size.width - spacing.lg, {
-          min: 14,
-          max: unit * 0.26,
-        })}
+      <FittedName
+        name={name}
+        width={size.width - spacing.lg}
+        min={14}
+        max={unit * 0.26}
         color={text}
         align="center"
-        numberOfLines={2}
-        style={styles.name}>
-        {name}
-      </Lettering>
+        style={styles.name}
+      />
     </Column>
   );
 }

@@ -2,7 +2,7 @@ import {spacing} from '../../../theme';
 
 const GAP = spacing.sm;
 const SHORTEST_CARD = 32;
-export const HEADING_HEIGHT = 30;
+const HEADING_HEIGHT = 30;
 
 const shareOf = (length, parts) => (length - GAP * (parts - 1)) / parts;
 const cardHeight = (available, tallest) =>

@@ -1,13 +1,15 @@
 import {StyleSheet} from 'react-native';
 import Row from '../../../components/Row';
 import {colors} from '../../../theme';
-import Lettering, {sizeToFit} from '../Lettering';
+import Lettering, {FittedName} from '../Lettering';
 import PlayerToken from '../PlayerToken';
 import {numberOf, paintOf} from '../wording';
 
 // Shares of the wheel's radius. A label stops short of the pointer's tip.
 export const HUB_SHARE = 0.2;
 const OUTER_SHARE = 0.87;
+
+const MOST_WITH_TWO_LINES = 8;
 
 /** Native text, which unlike SVG's can cut a long name short and draw any emoji. */
 export default function SegmentLabel({player, index, count, radius, isDimmed}) {
@@ -38,17 +40,16 @@ export default function SegmentLabel({player, index, count, radius, isDimmed}) {
   ];
   return (
     <Row gap="xs" style={[styles.label, {width, transform}]}>
-      <Lettering
-        size={sizeToFit(player.name, width - largest * 1.4, {
-          min: Math.min(13, largest * 0.85),
-          max: largest,
-        })}
+      <FittedName
+        name={player.name}
+        width={width - largest * 1.4}
+        min={Math.min(13, largest * 0.85)}
+        max={largest}
         color={color}
         align="right"
-        numberOfLines={count <= 8 && player.name.includes(' ') ? 2 : 1}
-        style={styles.name}>
-        {player.name}
-      </Lettering>
+        style={styles.name}
+        {...(count > MOST_WITH_TWO_LINES && {numberOfLines: 1})}
+      />
       <PlayerToken
         inverted={!isDimmed}
         player={player}

@@ -32,7 +32,7 @@ function AgeRow({player, ages, showsErrors}) {
       />
       {isWrong && (
         <Text role="alert" variant="small" tone="error" align="right">
-          Give an age up to 120, or a birthday like 2015-03-14.
+          Give an age, or a birthday like 2015-03-14.
         </Text>
       )}
     </Column>
