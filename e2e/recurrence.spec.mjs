@@ -22,6 +22,8 @@ test('an admin sets up a weekly night, changes it and stops it', async ({
   await phone.button('Add a recurring night').click();
   await phone.button('Save recurring night').click();
   await expect(phone.text('Choose where to play.')).toBeVisible();
+  await expect(phone.text('Check the marked fields above.')).toBeInViewport();
+  await phone.review('recurrence-errors');
   await phone.field('Title').fill('Midweek meeples');
   await pickPlace(phone, 'Place');
   await phone.radio('Monthly').click();

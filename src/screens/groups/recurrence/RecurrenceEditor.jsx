@@ -1,6 +1,7 @@
 import {PLAYER_LIMIT} from '@tablemoot/rules/events';
 import {recurrenceSchema, WEEKS_AHEAD} from '@tablemoot/rules/recurrence';
 import {countOf} from '@tablemoot/rules/text';
+import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
 import {
   DifficultyField,
@@ -77,12 +78,18 @@ export default function RecurrenceEditor({navigation, route}) {
       surface="navy"
       title="Recurring night"
       footer={
-        <Button
-          needsServer
-          title="Save recurring night"
-          busy={form.isSaving}
-          onPress={form.submit}
-        />
+        <>
+          {/* The fields at fault may be scrolled out of sight. */}
+          {form.submitCount > 0 && !form.isValid && (
+            <Banner tone="error" text="Check the marked fields above." />
+          )}
+          <Button
+            needsServer
+            title="Save recurring night"
+            busy={form.isSaving}
+            onPress={form.submit}
+          />
+        </>
       }>
       <ScrollBody gap="lg">
         <Text variant="small" tone="quiet">
