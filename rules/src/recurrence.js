@@ -1,5 +1,5 @@
 import {eventSchema} from './events.js';
-import {choice, integer, optional, patterned} from './fields.js';
+import {choice, clockTime, integer, optional} from './fields.js';
 
 export const WEEKS_AHEAD = 4;
 export const RECURRENCES_A_GROUP = 10;
@@ -50,11 +50,7 @@ export const recurrenceSchema = eventSchema
       ([rule], schema) =>
         rule === 'monthly_weekday' ? schema : optional(schema),
     ),
-    time: patterned('Start time', {
-      tidy: value => value.trim().replace(/^\d:/, '0$&'),
-      matches: value => /^([01]\d|2[0-3]):[0-5]\d$/.test(value),
-      message: 'Start time must be written like 19:00.',
-    }),
+    time: clockTime('Start time'),
     durationMinutes: integer('Length in minutes', DURATION_MINUTES),
   });
 
