@@ -9,6 +9,8 @@ export function createApiClient(serverUrl, token) {
     const response = await fetch(serverUrl + path, {
       method,
       headers: {
+        // A test process can stall for longer than the server keeps an idle socket.
+        connection: 'close',
         ...(token && {authorization: `Bearer ${token}`}),
         ...(body !== undefined && {'content-type': 'application/json'}),
         ...headers,

@@ -26,11 +26,21 @@ export function handleSocketEvent(socket, log, name, handler) {
   });
 }
 
+// The adapter never gives back a listener that lost its connection, so a few
+// outages would use the pool up.
+const releasingLostClients = pool => ({
+  query: (...query) => pool.query(...query),
+  async connect() {
+    const client = await pool.connect();
+    return client.once('end', () => client.release(true));
+  },
+});
+
 export function createRealtime(httpServer, pool, {db, log, authenticate}) {
   const io = new Server(httpServer, {
     serveClient: false,
     maxHttpBufferSize: 100_000,
-    adapter: createAdapter(pool, {
+    adapter: createAdapter(releasingLostClients(pool), {
       errorHandler: error => log.warn({err: error}, 'socket fan-out failed'),
     }),
   });

@@ -2,10 +2,26 @@ import {UUID} from '@tablemoot/rules/fields';
 import {ValidationError} from 'yup';
 import {invalid, notFound} from './errors.js';
 
+const DEEPEST_NESTING = 6;
+
+// yup throws on a key such as toString, and overflows the stack on deep nesting.
+const isPlainData = (value, depth = 0) =>
+  value === null ||
+  typeof value !== 'object' ||
+  (depth < DEEPEST_NESTING &&
+    Object.keys(value).every(
+      key => !(key in Object.prototype) && isPlainData(value[key], depth + 1),
+    ));
+
 /** Returns the input as the schema tidies it, or refuses it field by field. */
 export function parse(schema, input = {}) {
   if (input === null || typeof input !== 'object' || Array.isArray(input)) {
     throw invalid({body: 'Send a JSON object.'});
+  }
+  if (!isPlainData(input)) {
+    throw invalid({
+      body: 'The request nests too deeply or uses a reserved field name.',
+    });
   }
   try {
     return schema.validateSync(input, {abortEarly: false, stripUnknown: true});

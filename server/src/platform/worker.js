@@ -35,9 +35,7 @@ export async function startWorker(pool, context) {
   let restart;
   let isStopped = false;
 
-  // The runner gives up for good if it loses its connection while finishing a job.
   function restartSoon(error) {
-    runner = null;
     if (isStopped) return;
     log.warn({err: error}, 'job worker stopped; restarting');
     restart = setTimeout(
@@ -46,17 +44,29 @@ export async function startWorker(pool, context) {
     );
   }
 
+  // A runner that cannot record a job's result shuts itself down, and may never
+  // finish doing so. Its successor does not wait for it.
+  function replaceRunner() {
+    const failed = runner;
+    runner = null;
+    setImmediate(() => failed?.stop().catch(() => {}));
+    restartSoon();
+  }
+
   async function start() {
     runner = await run({
       pgPool: pool,
       taskList,
       parsedCronItems: parseCronItems(schedule),
       concurrency: 6,
+      // Unbatched, a result lost with its connection would end the process.
+      preset: {worker: {completeJobBatchDelay: 5, failJobBatchDelay: 5}},
       noHandleSignals: true,
       logger: silentWorkerLogger,
-      events: new EventEmitter().on('job:error', logFailure),
+      events: new EventEmitter()
+        .on('job:error', logFailure)
+        .once('pool:gracefulShutdown', replaceRunner),
     });
-    runner.promise.then(restartSoon, restartSoon);
   }
 
   await start();
