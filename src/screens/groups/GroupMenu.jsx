@@ -1,14 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {isAdmin} from '@tablemoot/rules/groups';
 import {countOf} from '@tablemoot/rules/text';
-import {useState} from 'react';
 import ArrowRightStartOnRectangleIcon from 'react-native-heroicons/outline/ArrowRightStartOnRectangleIcon';
-import EllipsisHorizontalIcon from 'react-native-heroicons/outline/EllipsisHorizontalIcon';
 import PencilSquareIcon from 'react-native-heroicons/outline/PencilSquareIcon';
 import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
 import UserGroupIcon from 'react-native-heroicons/outline/UserGroupIcon';
-import ActionSheet from '../../components/ActionSheet';
-import IconButton from '../../components/IconButton';
+import MenuButton from '../../components/MenuButton';
 import {showToast} from '../../components/Toast';
 import {useConfirm} from '../../context/ConfirmContext';
 import {useServerAction} from '../../hooks/useServerAction';
@@ -17,7 +14,6 @@ import {ALL_GROUPS, deleteGroup, leaveGroup} from '../../services/groups';
 export default function GroupMenu({group}) {
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const [isOpen, setOpen] = useState(false);
   const isOwner = group.myRole === 'owner';
   const exit = useServerAction(({send}) => send(group.id), {
     refreshes: [ALL_GROUPS, ['event']],
@@ -86,18 +82,6 @@ export default function GroupMenu({group}) {
   ];
 
   return (
-    <>
-      <IconButton
-        icon={EllipsisHorizontalIcon}
-        label="Group options"
-        onPress={() => setOpen(true)}
-      />
-      <ActionSheet
-        visible={isOpen}
-        onClose={() => setOpen(false)}
-        title={group.name}
-        actions={actions}
-      />
-    </>
+    <MenuButton label="Group options" title={group.name} actions={actions} />
   );
 }

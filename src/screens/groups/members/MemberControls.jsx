@@ -1,9 +1,7 @@
 import {availableActions} from '@tablemoot/rules/groups';
-import {useState} from 'react';
 import CheckIcon from 'react-native-heroicons/outline/CheckIcon';
-import EllipsisHorizontalIcon from 'react-native-heroicons/outline/EllipsisHorizontalIcon';
-import ActionSheet from '../../../components/ActionSheet';
 import IconButton from '../../../components/IconButton';
+import MenuButton from '../../../components/MenuButton';
 import {showToast} from '../../../components/Toast';
 import {useConfirm} from '../../../context/ConfirmContext';
 import {useServerAction} from '../../../hooks/useServerAction';
@@ -13,7 +11,6 @@ import {actionWordingFor} from './actionWording';
 /** What my role lets me do to one person. Nothing, for most. */
 export default function MemberControls({group, member}) {
   const confirm = useConfirm();
-  const [isOpen, setOpen] = useState(false);
   const wording = actionWordingFor(member);
   const {run, isPending} = useServerAction(
     action => actOnMember(group.id, member.id, action),
@@ -48,16 +45,10 @@ export default function MemberControls({group, member}) {
           onPress={() => run('approve')}
         />
       )}
-      <IconButton
+      <MenuButton
         plain
-        icon={EllipsisHorizontalIcon}
         label={`Manage ${member.displayName}`}
         disabled={isPending}
-        onPress={() => setOpen(true)}
-      />
-      <ActionSheet
-        visible={isOpen}
-        onClose={() => setOpen(false)}
         title={member.displayName}
         actions={actions}
       />

@@ -1,13 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {describeRhythm} from '@tablemoot/rules/recurrence';
-import {useState} from 'react';
-import EllipsisHorizontalIcon from 'react-native-heroicons/outline/EllipsisHorizontalIcon';
 import NoSymbolIcon from 'react-native-heroicons/outline/NoSymbolIcon';
 import PencilSquareIcon from 'react-native-heroicons/outline/PencilSquareIcon';
-import ActionSheet from '../../../components/ActionSheet';
 import Banner from '../../../components/Banner';
 import {GAME_SYSTEM_ICONS} from '../../../components/Glyphs';
-import IconButton from '../../../components/IconButton';
+import MenuButton from '../../../components/MenuButton';
 import IconDisc from '../../../components/IconDisc';
 import ListRow from '../../../components/ListRow';
 import {useVenueTime} from '../../../hooks/useVenueTime';
@@ -16,7 +13,6 @@ import {useStopRecurrence} from './useStopRecurrence';
 
 function RecurrenceMenu({recurrence}) {
   const navigation = useNavigation();
-  const [isOpen, setOpen] = useState(false);
   const stop = useStopRecurrence(recurrence.id);
   const actions = [
     {
@@ -33,21 +29,13 @@ function RecurrenceMenu({recurrence}) {
     },
   ];
   return (
-    <>
-      <IconButton
-        plain
-        icon={EllipsisHorizontalIcon}
-        label={`Manage ${recurrence.title}`}
-        disabled={stop.isPending}
-        onPress={() => setOpen(true)}
-      />
-      <ActionSheet
-        visible={isOpen}
-        onClose={() => setOpen(false)}
-        title={recurrence.title}
-        actions={actions}
-      />
-    </>
+    <MenuButton
+      plain
+      label={`Manage ${recurrence.title}`}
+      disabled={stop.isPending}
+      title={recurrence.title}
+      actions={actions}
+    />
   );
 }
 
