@@ -117,6 +117,9 @@ test('"Use my location" pins the phone, and times follow its 12 hour habit', asy
   await phone.button('Confirm place').click();
   await expect(pickerField(phone, 'Place')).toHaveText('1560 Broadway');
   await expect(phone.text('Denver time')).toBeVisible();
+  await sheet.waitFor({state: 'detached'});
+  await openPicker(phone, 'Ends');
+  await phone.review('editor-time-picker');
 });
 
 test('a skipped time is refused with the reason, and midnight ends the next day', async ({

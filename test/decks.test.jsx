@@ -20,6 +20,6 @@ test('the deck list leads to a flagged deck and on to the card search', async ()
     'nazgul',
   );
   expect(
-    await screen.findByText('2B · Creature — Wraith Knight'),
+    await screen.findByText('Creature — Wraith Knight · Cost 2B'),
   ).toBeOnTheScreen();
 });

@@ -6,10 +6,11 @@ const plainCost = cost =>
 
 /** A card's cost and type, and what the deck's format has to say about it. */
 export default function CardFacts({card, flag}) {
+  const cost = card.manaCost && `Cost ${plainCost(card.manaCost)}`;
   return (
     <>
       <Text variant="small" tone="quiet">
-        {[plainCost(card.manaCost), card.typeLine].filter(Boolean).join(' · ')}
+        {[card.typeLine, cost].filter(Boolean).join(' · ')}
       </Text>
       {flag && (
         <Text variant="label" tone={flag.isProblem ? 'error' : 'warning'}>
