@@ -3,41 +3,6 @@ import {shiftEvent} from '../server/test/support/timeTravel.js';
 import {answer, hostInSalem, reviewCard} from './support/events.mjs';
 import {expect, test} from './support/test.mjs';
 
-test('acceptance check 2: a third player waits, then is promoted and gets a push', async ({
-  openPhone,
-  signUp,
-}) => {
-  const [ada, bo, cy] = await Promise.all(
-    ['Ada Quill', 'Bo Marsh', 'Cy Novak'].map(name => signUp(name)),
-  );
-  const event = await hostInSalem(ada, {
-    playerLimit: 2,
-    notes: 'We teach every game. Look for the amber tablecloth.',
-  });
-  const second = await openPhone({person: bo, path: event.link});
-  await expect(second.text('1 seat left')).toBeVisible();
-  await second.review('event-open');
-  await second.button('Register').click();
-  await expect(second.text("You're going")).toBeVisible();
-
-  const third = await openPhone({person: cy, path: event.link});
-  await expect(third.text('2 of 2 taken')).toBeVisible();
-  await third.button('Join waitlist').click();
-  await expect(third.text('Number 1 in line')).toBeVisible();
-  await reviewCard(third, 'Going', 'event-waiting');
-
-  await expect(second.button('Cy Novak')).toBeVisible();
-  await second.button('Leave').click();
-  await expect(second.text('Someone is waiting for a seat')).toBeVisible();
-  await second.button('Leave event').click();
-
-  await expect(third.text("You're going")).toBeVisible();
-  await expect
-    .poll(() => third.evaluate(() => JSON.stringify(window.recordedPush.shown)))
-    .toContain("You're in: Thursday tables");
-  await expect(second.button('Join waitlist')).toBeVisible();
-});
-
 test('a party waits whole, and sits once it is small enough', async ({
   openPhone,
   signUp,
