@@ -127,3 +127,23 @@ test('someone without the app gets a page and a calendar file', async ({
   );
   expect([summary, location]).toEqual(['Campaign night', 'A home in Salem']);
 });
+
+test('an event that fails to load can be tried again', async ({
+  openPhone,
+  signUp,
+}) => {
+  const person = await signUp('Ada');
+  const event = await privateEvent(await signUp('Bo'));
+  const phone = await openPhone({person});
+  const error = {code: 'server_error', message: 'Something went wrong.'};
+  await phone.route(`**${event.path}*`, route =>
+    route.fulfill({status: 500, json: {error}}),
+  );
+  await phone.tab('Discover').waitFor();
+  await phone.openLink(event.inviteLink);
+  await expect(phone.heading("That didn't load")).toBeVisible();
+  await phone.review('event-failed');
+  await phone.unrouteAll();
+  await phone.button('Try again').click();
+  await expect(phone.heading('Campaign night')).toBeVisible();
+});

@@ -1,7 +1,7 @@
+import {describeLocation} from '@tablemoot/rules/placeWording';
 import ical from 'ical-generator';
 import {sql} from '../platform/database.js';
 import {findVisibleEvent, visibleLocation} from './access.js';
-import {describeLocation} from './wording.js';
 
 export const CALENDAR_FILE = {
   filename: 'game-night.ics',

@@ -1,14 +1,9 @@
 import {isDeepStrictEqual} from 'node:util';
 import {DIFFICULTIES, STRUCTURES} from '@tablemoot/rules/events';
 import {GAME_SYSTEMS} from '@tablemoot/rules/gameSystems';
+import {describeLocation} from '@tablemoot/rules/placeWording';
 import {publicLocation} from './access.js';
-import {
-  clockOf,
-  dateOf,
-  describeLocation,
-  momentOf,
-  zoneOf,
-} from './wording.js';
+import {clockOf, dateOf, momentOf, zoneOf} from './wording.js';
 
 const fromTo =
   (label, write = value => value ?? 'none') =>

@@ -1,3 +1,4 @@
+import {describeLocation} from '@tablemoot/rules/placeWording';
 import {unlessHidden, visibleLocation} from './access.js';
 import {
   CALENDAR_FILE,
@@ -5,7 +6,7 @@ import {
   findCalendarEvent,
   writeCalendar,
 } from './calendar.js';
-import {describeLocation, describeSpan} from './wording.js';
+import {describeSpan} from './wording.js';
 
 /** What a mailed notice carries beneath its text: the event as its reader may see it now. */
 export async function eventMailExtras({db, settings}, eventId, userId) {

@@ -20,7 +20,3 @@ export function describeSpan({localStart, localEnd, timezone}) {
   const writeEnd = dateOf(localStart) === dateOf(localEnd) ? clockOf : momentOf;
   return `${momentOf(localStart)} until ${writeEnd(localEnd)}, ${zoneOf(timezone)}`;
 }
-
-/** Takes what `visibleLocation` gives. */
-export const describeLocation = ({exact, label, address, town}) =>
-  exact ? [label, address].filter(Boolean).join(', ') : `A home in ${town}`;

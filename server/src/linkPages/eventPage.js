@@ -1,8 +1,9 @@
 import {DIFFICULTIES} from '@tablemoot/rules/events';
 import {GAME_SYSTEMS} from '@tablemoot/rules/gameSystems';
+import {describeLocation} from '@tablemoot/rules/placeWording';
 import {visibleLocation} from '../events/access.js';
 import {eventPath} from '../events/calendar.js';
-import {describeLocation, describeSpan} from '../events/wording.js';
+import {describeSpan} from '../events/wording.js';
 
 const ENDINGS = {
   cancelled: 'This event was cancelled.',

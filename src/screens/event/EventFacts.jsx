@@ -8,7 +8,9 @@ import {useVenueTime} from '../../hooks/useVenueTime';
 
 const DAY_MS = 86_400_000;
 
-function describeHours(event, {clock, day, zone}) {
+function describeHours(event, {day, zone, ...venueTime}) {
+  // A narrow tile must not part a time from its AM or PM.
+  const clock = time => venueTime.clock(time).replace(' ', '\u00a0');
   const lastsDays = new Date(event.endsAt) - new Date(event.startsAt) >= DAY_MS;
   const end = `${lastsDays ? `${day(event.localEnd)}, ` : ''}${clock(event.localEnd)}`;
   return [`${clock(event.localStart)} – ${end}`, zone(event.timezone)]

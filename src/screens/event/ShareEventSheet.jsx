@@ -1,3 +1,4 @@
+import {describeLocation} from '@tablemoot/rules/placeWording';
 import ShareSheet from '../../components/ShareSheet';
 import {showToast} from '../../components/Toast';
 import {useServices} from '../../context/ServicesContext';
@@ -6,10 +7,8 @@ import {renewInviteCode} from '../../services/events';
 import {useEventAction} from './useEventAction';
 
 // A message gets forwarded, so it names a home by its town alone.
-const placeInMessage = ({kind, label, address, town}) =>
-  kind === 'home'
-    ? `A home in ${town}`
-    : [label, address].filter(Boolean).join(', ');
+const placeInMessage = location =>
+  describeLocation({...location, exact: location.kind === 'venue'});
 
 export default function ShareEventSheet({event, invite, visible, onClose}) {
   const {serverUrl} = useServices();

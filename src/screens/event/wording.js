@@ -19,12 +19,6 @@ export const namesOfPlayers = parties =>
 export const describeGuests = guests =>
   guests > 0 ? `With ${countOf(guests, 'guest')}` : null;
 
-export function describeVacancy({playerLimit, goingCount, waitlistCount}) {
-  if (goingCount < playerLimit)
-    return `${countOf(playerLimit - goingCount, 'seat')} left`;
-  return waitlistCount > 0 ? `Full, ${waitlistCount} waiting` : 'Full';
-}
-
 export const joinFacts = (...facts) => facts.filter(Boolean).join(' · ');
 
 export const ENDINGS = {cancelled: 'Cancelled', completed: 'Finished'};

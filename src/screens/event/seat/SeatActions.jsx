@@ -1,6 +1,7 @@
+import {describeSeats} from '../../../components/EventCard';
 import {CapsuleButton, CapsuleStatus} from '../Capsule';
 import {usePhase} from '../usePhase';
-import {describeGuests, describeVacancy, ENDINGS} from '../wording';
+import {describeGuests, ENDINGS} from '../wording';
 
 function describeStanding(event, isOpen) {
   const mine = event.myRegistration;
@@ -19,7 +20,7 @@ function describeStanding(event, isOpen) {
     return {title: 'Registration has closed', detail: 'The event has started'};
   if (mine)
     return {title: "You're waiting", detail: `Number ${mine.position} in line`};
-  return {title: describeVacancy(event)};
+  return {title: describeSeats(event).text};
 }
 
 /** The capsule's content for anyone but the host. */
