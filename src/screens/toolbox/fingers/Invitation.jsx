@@ -1,18 +1,12 @@
-import {useEffect} from 'react';
 import {StyleSheet} from 'react-native';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import Column from '../../../components/Column';
 import Row from '../../../components/Row';
 import Text from '../../../components/Text';
 import {radii, spacing} from '../../../theme';
 import {playerColors} from '../../../themeToolbox';
 import PlayerToken from '../PlayerToken';
+import {useLoop} from './useLoop';
 
 const SAMPLE_COLORS = [0, 1, 2];
 
@@ -33,12 +27,7 @@ function Sample({color, wave, isRing}) {
 
 /** What an empty stage says. */
 export default function Invitation({isTapIn}) {
-  const wave = useSharedValue(0);
-  useEffect(() => {
-    wave.set(
-      withRepeat(withTiming(1, {duration: 2400, easing: Easing.linear}), -1),
-    );
-  }, [wave]);
+  const wave = useLoop(2400);
 
   return (
     <Column centred gap="sm">

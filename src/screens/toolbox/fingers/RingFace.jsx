@@ -1,16 +1,10 @@
-import {useEffect} from 'react';
 import {StyleSheet} from 'react-native';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import Column from '../../../components/Column';
 import {radii} from '../../../theme';
 import {stageColors} from '../../../themeToolbox';
 import Lettering from '../Lettering';
+import {useLoop} from './useLoop';
 import {RING_SIZE} from './useStageLayout';
 
 const BAND = 25;
@@ -22,17 +16,9 @@ const dotted = label => (/^[69]$/.test(label) ? `${label}.` : label);
 
 /** A finger hides the middle, so the label also circles it, facing every seat in turn. */
 export default function RingFace({paint, label}) {
-  const turn = useSharedValue(0);
-  useEffect(() => {
-    turn.set(
-      withRepeat(
-        withTiming(360, {duration: 14_000, easing: Easing.linear}),
-        -1,
-      ),
-    );
-  }, [turn]);
+  const turn = useLoop(14_000);
   const orbit = useAnimatedStyle(() => ({
-    transform: [{rotate: `${turn.get()}deg`}],
+    transform: [{rotate: `${turn.get() * 360}deg`}],
   }));
 
   return (
