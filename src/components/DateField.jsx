@@ -1,10 +1,10 @@
 import CalendarDaysIcon from 'react-native-heroicons/outline/CalendarDaysIcon';
-import {formatDay, toDateText} from '../utils/wallClock';
+import {formatDay, today} from '../utils/wallClock';
 import WallClockField from './WallClockField';
 
 /** `value`, and the earliest day on offer, `min`, are text like 2027-03-10. */
 export default function DateField({value, min, ...field}) {
-  const day = value || toDateText(new Date());
+  const day = value || today();
   return (
     <WallClockField
       mode="date"

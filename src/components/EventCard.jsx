@@ -1,7 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {DIFFICULTIES} from '@tablemoot/rules/events';
-import {GAME_SYSTEMS} from '@tablemoot/rules/gameSystems';
-import {countOf} from '@tablemoot/rules/text';
 import {StyleSheet} from 'react-native';
 import AcademicCapIcon from 'react-native-heroicons/outline/AcademicCapIcon';
 import CalendarIcon from 'react-native-heroicons/outline/CalendarIcon';
@@ -9,6 +7,13 @@ import LockClosedIcon from 'react-native-heroicons/outline/LockClosedIcon';
 import MapPinIcon from 'react-native-heroicons/outline/MapPinIcon';
 import {useVenueTime} from '../hooks/useVenueTime';
 import {gameSystemColors, tones} from '../theme';
+import {
+  describePlace,
+  describeRole,
+  describeSeats,
+  describeSystem,
+} from '../utils/events';
+import {FORMER_PLAYER} from '../utils/wording';
 import Avatar from './Avatar';
 import Card from './Card';
 import Column from './Column';
@@ -17,41 +22,6 @@ import IconDisc from './IconDisc';
 import Row from './Row';
 import Tag from './Tag';
 import Text from './Text';
-
-export function describeSeats({
-  status,
-  playerLimit,
-  goingCount,
-  waitlistCount,
-}) {
-  if (status === 'cancelled') return {text: 'Cancelled', tone: tones.error};
-  if (status === 'completed')
-    return {text: `${goingCount} played`, tone: tones.neutral};
-  if (goingCount < playerLimit)
-    return {
-      text: `${countOf(playerLimit - goingCount, 'seat')} left`,
-      tone: tones.success,
-    };
-  return {
-    text: waitlistCount > 0 ? `Full, ${waitlistCount} waiting` : 'Full',
-    tone: tones.warning,
-  };
-}
-
-export function describeRole({isHost, myRegistration, status}) {
-  if (status !== 'scheduled') return null;
-  return isHost
-    ? 'Hosting'
-    : {going: 'Going', waitlist: 'Waiting'}[myRegistration?.status];
-}
-
-export function describePlace({location, distanceKm}) {
-  const place =
-    location.label ?? location.address ?? `A home in ${location.town}`;
-  if (distanceKm === undefined) return place;
-  // Neither a home nor the phone is placed more closely than a kilometre.
-  return `${distanceKm < 1 ? 'Under 1' : distanceKm} km · ${place}`;
-}
 
 /** `compact` leaves out the place and the host, for a card that floats over a map. */
 export default function EventCard({event, compact}) {
@@ -71,9 +41,7 @@ export default function EventCard({event, compact}) {
         />
         <Column fill>
           <Text variant="caption" color={systemTone.color} numberOfLines={1}>
-            {[GAME_SYSTEMS[event.gameSystem].label, event.format]
-              .filter(Boolean)
-              .join(' · ')}
+            {describeSystem(event)}
           </Text>
           <Text variant="heading" numberOfLines={compact ? 1 : 2}>
             {event.title}
@@ -104,7 +72,7 @@ export default function EventCard({event, compact}) {
             tone="quiet"
             numberOfLines={1}
             style={styles.host}>
-            {event.host?.displayName ?? 'Former player'}
+            {event.host?.displayName ?? FORMER_PLAYER}
           </Text>
           {seats}
         </Row>

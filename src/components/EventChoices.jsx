@@ -4,13 +4,15 @@ import {GAME_SYSTEMS} from '@tablemoot/rules/gameSystems';
 import ChoiceField, {optionsOf} from './ChoiceField';
 import {GAME_SYSTEM_ICONS} from './Glyphs';
 
-const SYSTEMS = optionsOf(GAME_SYSTEMS).map(option => ({
+export const GAME_SYSTEM_OPTIONS = optionsOf(GAME_SYSTEMS).map(option => ({
   ...option,
   icon: GAME_SYSTEM_ICONS[option.value],
 }));
 
 export function GameSystemField(field) {
-  return <ChoiceField label="Game system" options={SYSTEMS} {...field} />;
+  return (
+    <ChoiceField label="Game system" options={GAME_SYSTEM_OPTIONS} {...field} />
+  );
 }
 
 export function DifficultyField(field) {

@@ -1,18 +1,18 @@
 import {StyleSheet} from 'react-native';
-import {useServices} from '../context/ServicesContext';
+import {useOpenLink} from '../hooks/useOpenLink';
 import Text from './Text';
-import {showToast} from './Toast';
 import Touchable from './Touchable';
 
 const SITE = 'https://boardgamegeek.com';
 
 /** The credit that BoardGameGeek asks of every screen with its data. */
 export default function PoweredByBgg({gameId}) {
-  const {links} = useServices();
+  const openLink = useOpenLink();
   const open = () =>
-    links
-      .open(gameId ? `${SITE}/boardgame/${gameId}` : SITE)
-      .catch(() => showToast('No browser could open that.', {tone: 'error'}));
+    openLink(
+      gameId ? `${SITE}/boardgame/${gameId}` : SITE,
+      'No browser could open that.',
+    );
   return (
     <Touchable
       role="link"

@@ -1,17 +1,11 @@
-import {useState} from 'react';
 import MapPinIcon from 'react-native-heroicons/outline/MapPinIcon';
 import {placeLabel} from '../utils/places';
-import PickerField from './PickerField';
-import Sheet from './Sheet';
 import TextField from './TextField';
-import TownSearch from './TownSearch';
+import TownField from './TownField';
 
 /** The name and home city, for a form over `profileSchema`. */
 export default function ProfileFields({form}) {
-  const [isSearching, setSearching] = useState(false);
-
   function setHome(place) {
-    setSearching(false);
     form.setValues(values => ({
       ...values,
       homeCity: place && placeLabel(place),
@@ -29,23 +23,17 @@ export default function ProfileFields({form}) {
         autoCapitalize="words"
         {...form.field('displayName')}
       />
-      <PickerField
+      <TownField
         label="Home city"
         hint="Optional, and only you see it."
         icon={MapPinIcon}
         placeholder="Choose a city"
+        prompt="Discover starts with the game nights around it."
         text={form.values.homeCity}
         error={form.field('homeCity').error}
-        onPress={() => setSearching(true)}
+        onChoose={setHome}
         onClear={() => setHome(null)}
       />
-      <Sheet
-        tall
-        title="Home city"
-        visible={isSearching}
-        onClose={() => setSearching(false)}>
-        <TownSearch autoFocus onChoose={setHome} />
-      </Sheet>
     </>
   );
 }

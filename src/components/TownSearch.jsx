@@ -4,7 +4,7 @@ import SearchPill from './SearchPill';
 import TownSuggestions from './TownSuggestions';
 
 /** A search box with its towns. `children` show until something is typed. */
-export default function TownSearch({onChoose, autoFocus, children}) {
+export default function TownSearch({onChoose, children}) {
   const [typed, setTyped] = useState('');
   return (
     <Column gap="md">
@@ -12,7 +12,7 @@ export default function TownSearch({onChoose, autoFocus, children}) {
         label="Search for a city"
         value={typed}
         onChange={setTyped}
-        autoFocus={autoFocus}
+        autoFocus
       />
       {typed.trim() ? (
         <TownSuggestions typed={typed} onChoose={onChoose} />

@@ -5,8 +5,7 @@ import NativeMap, {Circle, Marker, PROVIDER_GOOGLE} from 'react-native-maps';
 import Column from '../components/Column';
 import MapMarker from '../components/MapMarker';
 import Text from '../components/Text';
-import {colors, spacing} from '../theme';
-import {mapColors} from '../themeDiscover';
+import {colors, mapColors, spacing} from '../theme';
 import {hasMapsKey} from './mapsKey';
 
 const KM_PER_DEGREE = 111.2;

@@ -10,12 +10,14 @@ export function usePaidScreen(perk, subject) {
   const navigation = useNavigation();
   const isAllowed = tierAllows(useAccount().tier, perk);
 
-  function open(name, params) {
-    if (isAllowed) return navigation.navigate(name, params);
+  function offerUpgrade() {
     const requiredTier = lowestTierAllowing(perk);
     const reason = `${subject} needs the ${TIERS[requiredTier].label} plan.`;
     navigation.navigate('Upgrade', {reason, perk, requiredTier});
   }
 
-  return {isAllowed, open};
+  const open = (name, params) =>
+    isAllowed ? navigation.navigate(name, params) : offerUpgrade();
+
+  return {isAllowed, open, offerUpgrade};
 }

@@ -1,6 +1,4 @@
-import {colors} from '../../../src/theme';
-import {mapColors} from '../../../src/themeDiscover';
-import './map.css';
+import {colors, mapColors} from '../../../src/theme';
 import {roundStep} from './projection';
 import Towns from './Towns';
 

@@ -1,22 +1,18 @@
 import {DIFFICULTIES} from '@tablemoot/rules/events';
-import {GAME_SYSTEMS} from '@tablemoot/rules/gameSystems';
 import {useDispatch} from 'react-redux';
 import Button from '../../components/Button';
 import ChoiceField, {optionsOf} from '../../components/ChoiceField';
 import DateField from '../../components/DateField';
-import {GAME_SYSTEM_ICONS} from '../../components/Glyphs';
+import {GAME_SYSTEM_OPTIONS} from '../../components/EventChoices';
 import Sheet from '../../components/Sheet';
 import {filtersChanged, radiusChosen} from '../../store/discover';
 import {DATE_PRESETS, isChosenDay} from '../../utils/datePresets';
-import {toDateText} from '../../utils/wallClock';
+import {today} from '../../utils/wallClock';
 import RadiusSlider from './RadiusSlider';
 
 const SYSTEM_OPTIONS = [
   {value: null, label: 'Any game'},
-  ...optionsOf(GAME_SYSTEMS).map(option => ({
-    ...option,
-    icon: GAME_SYSTEM_ICONS[option.value],
-  })),
+  ...GAME_SYSTEM_OPTIONS,
 ];
 const DATE_OPTIONS = [
   {value: null, label: 'Any day'},
@@ -59,7 +55,7 @@ export default function FilterSheets({open, onClose, radiusKm, filters}) {
         <DateField
           {...field('when')}
           label="Or one day"
-          min={toDateText(new Date())}
+          min={today()}
           value={isChosenDay(filters.when) ? filters.when : null}
         />
       </Sheet>

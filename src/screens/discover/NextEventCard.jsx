@@ -4,11 +4,11 @@ import {StyleSheet} from 'react-native';
 import ChevronRightIcon from 'react-native-heroicons/outline/ChevronRightIcon';
 import Card from '../../components/Card';
 import Column from '../../components/Column';
-import {describePlace, describeRole} from '../../components/EventCard';
 import Text from '../../components/Text';
 import {SurfaceContext} from '../../context/SurfaceContext';
 import {useVenueTime} from '../../hooks/useVenueTime';
 import {colors, radii} from '../../theme';
+import {describePlace, describeRole} from '../../utils/events';
 import {calendarDay} from '../../utils/wallClock';
 
 export default function NextEventCard({event}) {

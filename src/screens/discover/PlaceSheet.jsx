@@ -10,7 +10,7 @@ export default function PlaceSheet({visible, onClose, onChoose, device}) {
   const {homeCity} = useAccount();
   return (
     <Sheet tall title="Where to look" visible={visible} onClose={onClose}>
-      <TownSearch autoFocus onChoose={onChoose}>
+      <TownSearch onChoose={onChoose}>
         <LocateButton device={device} onFound={onClose} />
         {Boolean(homeCity) && (
           <ListRow

@@ -4,12 +4,13 @@ import ChevronLeftIcon from 'react-native-heroicons/outline/ChevronLeftIcon';
 import ChevronRightIcon from 'react-native-heroicons/outline/ChevronRightIcon';
 import XMarkIcon from 'react-native-heroicons/outline/XMarkIcon';
 import Column from '../../components/Column';
-import EventCard, {describePlace} from '../../components/EventCard';
+import EventCard from '../../components/EventCard';
 import IconButton from '../../components/IconButton';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import {SurfaceContext} from '../../context/SurfaceContext';
 import {colors, radii, shadows, spacing} from '../../theme';
+import {describePlace} from '../../utils/events';
 
 /** The card of a chosen pin, which steps through the events that share it. */
 export default function SpotCard({events, onClose}) {

@@ -6,7 +6,7 @@ import QueryFallback from '../../components/QueryFallback';
 import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
 import {eventQuery} from '../../services/events';
-import {today} from './days';
+import {today} from '../../utils/wallClock';
 import EventForm from './EventForm';
 import {blankValues, nextWeeksValues, valuesOf} from './eventValues';
 

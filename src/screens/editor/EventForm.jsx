@@ -9,12 +9,13 @@ import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
 import Text from '../../components/Text';
 import {useConfirm} from '../../context/ConfirmContext';
+import {DISCARD_QUESTION} from '../../hooks/useDiscardGuard';
 import AudienceFields from './AudienceFields';
 import EssentialFields from './EssentialFields';
 import GameFields from './GameFields';
 import SaveProblem from './SaveProblem';
 import SeatFields from './SeatFields';
-import {useEventForm} from './useEventForm';
+import {useEditorForm} from './useEditorForm';
 import WhenFields from './WhenFields';
 
 const SECTIONS = [
@@ -37,13 +38,15 @@ const SECTIONS = [
   {heading: 'Invitation', Fields: AudienceFields, names: ['groupId', 'notes']},
 ];
 
+const DISCARD_DRAFT = {...DISCARD_QUESTION, title: 'Discard this draft?'};
+
 export default function EventForm({title, onRestart, ...source}) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const scroller = useRef(null);
   const content = useRef(null);
   const sections = useRef([]);
-  const form = useEventForm({...source, onFieldErrors: scrollToFirst});
+  const form = useEditorForm({...source, onFieldErrors: scrollToFirst});
 
   function scrollToFirst(errors) {
     const index = SECTIONS.findIndex(({names}) =>
@@ -57,13 +60,7 @@ export default function EventForm({title, onRestart, ...source}) {
   async function discardThen(leave) {
     const isSure =
       !form.isEdited ||
-      (await confirm({
-        title: source.event ? 'Discard your changes?' : 'Discard this draft?',
-        message: 'What you entered here has not been saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        destructive: true,
-      }));
+      (await confirm(source.event ? DISCARD_QUESTION : DISCARD_DRAFT));
     if (!isSure) return;
     form.discard();
     leave();

@@ -3,13 +3,18 @@ import DateField from '../../components/DateField';
 import Field from '../../components/Field';
 import Row from '../../components/Row';
 import TimeField from '../../components/TimeField';
+import TimezoneField from '../../components/TimezoneField';
 import {useVenueTime} from '../../hooks/useVenueTime';
 import {nearestPlaceQuery} from '../../services/places';
-import {formatDay, formatZone} from '../../utils/wallClock';
-import {daysAfter, daysBetween, today} from './days';
+import {
+  daysAfter,
+  daysBetween,
+  formatDay,
+  formatZone,
+  today,
+} from '../../utils/wallClock';
 import Disclosure from './Disclosure';
 import {daysUntilEnd, startingAt} from './eventValues';
-import TimezoneField from './TimezoneField';
 
 function describeEnd(values) {
   const days = daysUntilEnd(values);

@@ -1,7 +1,12 @@
 // The form's values are an event's fields, with the times taken apart. A null
 // `timezone`, `extraDays` or `rounds` follows the other values until it is set.
 import {suggestedRounds} from '@tablemoot/rules/rounds';
-import {daysAfter, daysBetween} from './days';
+import {
+  daysAfter,
+  daysBetween,
+  minutesAfter,
+  minutesBetween,
+} from '../../utils/wallClock';
 
 const USUAL_EVENT = {
   title: '',
@@ -122,18 +127,9 @@ export function changesToSend(base, values) {
   return changes.location ? {...changes, timezone: values.timezone} : changes;
 }
 
-const MINUTES_A_DAY = 24 * 60;
-const toMinutes = time => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
-const twoDigits = number => String(number).padStart(2, '0');
-
 /** Moving the start moves the end with it, unless the host has chosen a last day. */
 export function startingAt(values, startTime) {
   if (values.extraDays) return {startTime};
-  const shift = toMinutes(startTime) - toMinutes(values.startTime);
-  const end =
-    (toMinutes(values.endTime) + shift + MINUTES_A_DAY) % MINUTES_A_DAY;
-  return {
-    startTime,
-    endTime: `${twoDigits(Math.floor(end / 60))}:${twoDigits(end % 60)}`,
-  };
+  const length = minutesBetween(values.startTime, values.endTime);
+  return {startTime, endTime: minutesAfter(startTime, length)};
 }

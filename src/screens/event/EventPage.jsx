@@ -7,6 +7,7 @@ import Header from '../../components/Header';
 import IconButton from '../../components/IconButton';
 import Page from '../../components/Page';
 import SegmentedTabs from '../../components/SegmentedTabs';
+import {useSheets} from '../../hooks/useSheets';
 import {gameSystemColors, spacing} from '../../theme';
 import Capsule, {CAPSULE_HEIGHT} from './Capsule';
 import ChatTab from './ChatTab';
@@ -17,7 +18,6 @@ import GuestsSheet from './seat/GuestsSheet';
 import SeatActions from './seat/SeatActions';
 import {useMySeat} from './seat/useMySeat';
 import ShareEventSheet from './ShareEventSheet';
-import {useSheets} from './useSheets';
 
 const TABS = [
   {value: 'details', label: 'Details'},

@@ -4,8 +4,8 @@ import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Column from '../../components/Column';
 import Text from '../../components/Text';
-import {showToast} from '../../components/Toast';
 import {useServices} from '../../context/ServicesContext';
+import {useOpenLink} from '../../hooks/useOpenLink';
 import {radii} from '../../theme';
 
 // Reaches the corners of the grid cell that stands in for a home.
@@ -31,13 +31,12 @@ function explainHiddenAddress({status, visibility, myRegistration}) {
 }
 
 export default function PlaceCard({event}) {
-  const {MapView, links} = useServices();
+  const {MapView} = useServices();
+  const openLink = useOpenLink();
   const {exact, label, address, town, lat, lon} = event.location;
   const name = exact ? label : `A home in ${town}`;
   const openDirections = () =>
-    links
-      .open(directionsUrl(event.location))
-      .catch(() => showToast('No maps app could open that.', {tone: 'error'}));
+    openLink(directionsUrl(event.location), 'No maps app could open that.');
 
   return (
     <Card title="Getting there">

@@ -1,4 +1,3 @@
-import {GAME_SYSTEMS} from '@tablemoot/rules/gameSystems';
 import {StyleSheet} from 'react-native';
 import LockClosedIcon from 'react-native-heroicons/outline/LockClosedIcon';
 import {GAME_SYSTEM_ICONS} from '../../components/Glyphs';
@@ -6,7 +5,7 @@ import Row from '../../components/Row';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
 import {colors, gameSystemColors, spacing} from '../../theme';
-import {joinFacts} from './wording';
+import {describeSystem} from '../../utils/events';
 
 /** What is played, written on the banner. */
 export default function SystemLine({event: {gameSystem, format, visibility}}) {
@@ -22,7 +21,7 @@ export default function SystemLine({event: {gameSystem, format, visibility}}) {
           color={colors.white}
           numberOfLines={3}
           style={styles.name}>
-          {joinFacts(GAME_SYSTEMS[gameSystem].label, format)}
+          {describeSystem({gameSystem, format})}
         </Text>
       </Row>
       {visibility === 'private' && (

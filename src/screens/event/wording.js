@@ -1,7 +1,8 @@
 import {countOf} from '@tablemoot/rules/text';
+import {FORMER_PLAYER} from '../../utils/wording';
 
 export const nameOfParty = ({user, name}) =>
-  user?.displayName ?? name ?? 'Former player';
+  user?.displayName ?? name ?? FORMER_PLAYER;
 
 export const nameOfTable = ({index, game}) =>
   game ? `Table ${index + 1}: ${game.name}` : `Table ${index + 1}`;
@@ -18,7 +19,5 @@ export const namesOfPlayers = parties =>
 
 export const describeGuests = guests =>
   guests > 0 ? `With ${countOf(guests, 'guest')}` : null;
-
-export const joinFacts = (...facts) => facts.filter(Boolean).join(' · ');
 
 export const ENDINGS = {cancelled: 'Cancelled', completed: 'Finished'};

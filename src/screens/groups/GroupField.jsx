@@ -8,10 +8,10 @@ import ListRow from '../../components/ListRow';
 import PickerField from '../../components/PickerField';
 import QueryFallback from '../../components/QueryFallback';
 import Sheet from '../../components/Sheet';
+import ShowMore from '../../components/ShowMore';
 import Text from '../../components/Text';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {groupQuery, myGroupsQuery} from '../../services/groups';
-import ShowMore from '../planning/ShowMore';
 import GroupAvatar from './GroupAvatar';
 
 /** Picks one of my groups, or none. `value` is its id or null. */

@@ -16,7 +16,7 @@ import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import {useVenueTime} from '../../hooks/useVenueTime';
 import {colors, radii, tones} from '../../theme';
-import {inboxColors} from '../../themeDiscover';
+import {joinFacts} from '../../utils/wording';
 import {daysOld} from './noticeAge';
 
 const LOOKS = {
@@ -40,10 +40,10 @@ export default function NoticeRow({notice, onPress}) {
   } = LOOKS[notice.kind] ?? {};
   const isUnread = !notice.readAt;
   const arrival = format(new Date(notice.createdAt), "yyyy-MM-dd'T'HH:mm");
-  const footnote = [
+  const footnote = joinFacts(
     daysOld(notice) < 2 ? clock(arrival) : day(arrival),
-    ...(notice.count > 1 ? [countOf(notice.count, unit)] : []),
-  ].join(' · ');
+    notice.count > 1 && countOf(notice.count, unit),
+  );
 
   return (
     <Touchable
@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.lg,
     backgroundColor: colors.white,
   },
-  unread: {backgroundColor: inboxColors.unread},
+  unread: {backgroundColor: colors.unread},
   lines: {gap: 2},
   dot: {
     width: 10,

@@ -7,6 +7,7 @@ import Button from '../../components/Button';
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
 import QueryFallback from '../../components/QueryFallback';
+import ShowMore from '../../components/ShowMore';
 import Skeleton from '../../components/Skeleton';
 import Text from '../../components/Text';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
@@ -14,7 +15,6 @@ import {usePaidScreen} from '../../hooks/usePaidScreen';
 import {groupQuery} from '../../services/groups';
 import {groupPlansQuery} from '../../services/planning';
 import PlanStatus from './PlanStatus';
-import ShowMore from './ShowMore';
 import {useDateName} from './useDateName';
 
 export default function GroupPlans({groupId}) {

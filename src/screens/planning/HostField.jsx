@@ -5,10 +5,10 @@ import Column from '../../components/Column';
 import PickerField from '../../components/PickerField';
 import QueryFallback from '../../components/QueryFallback';
 import Sheet from '../../components/Sheet';
+import ShowMore from '../../components/ShowMore';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {membersQuery} from '../../services/groups';
 import OptionRow from './OptionRow';
-import ShowMore from './ShowMore';
 
 function Members({groupId, host, onChoose}) {
   const members = usePagedQuery(membersQuery(groupId, 'active'));

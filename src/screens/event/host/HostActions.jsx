@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {tierAllows} from '@tablemoot/rules/tiers';
 import ArrowPathIcon from 'react-native-heroicons/outline/ArrowPathIcon';
 import DocumentTextIcon from 'react-native-heroicons/outline/DocumentTextIcon';
 import NoSymbolIcon from 'react-native-heroicons/outline/NoSymbolIcon';
@@ -8,28 +7,22 @@ import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
 import UserGroupIcon from 'react-native-heroicons/outline/UserGroupIcon';
 import UserIcon from 'react-native-heroicons/outline/UserIcon';
 import ActionSheet from '../../../components/ActionSheet';
-import {useAccount} from '../../../hooks/useAccount';
+import {usePaidScreen} from '../../../hooks/usePaidScreen';
 import {CapsuleButton, CapsuleStatus} from '../Capsule';
 import {ENDINGS} from '../wording';
-
-const BRING_LIST_UPGRADE = {
-  reason: 'A bring list needs the Pro plan.',
-  perk: 'bringList',
-  requiredTier: 'pro',
-};
 
 /** The capsule's content for the host. */
 export default function HostActions({event, sheets}) {
   const navigation = useNavigation();
-  const {tier} = useAccount();
+  const perk = usePaidScreen('bringList', 'A bring list');
   const hostAgain = () =>
     navigation.navigate('EventEditor', {copyOf: event.id});
   const opens = name => ({needsServer: true, onPress: () => sheets.open(name)});
-  const bringList = tierAllows(tier, 'bringList')
+  const bringList = perk.isAllowed
     ? opens('newItem')
     : {
         subtitle: 'With the Pro plan',
-        onPress: () => navigation.navigate('Upgrade', BRING_LIST_UPGRADE),
+        onPress: perk.offerUpgrade,
       };
 
   if (event.status !== 'scheduled') {

@@ -1,7 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import Avatar from '../../../components/Avatar';
+import {joinFacts} from '../../../utils/wording';
 import RowWithAction from '../RowWithAction';
-import {describeGuests, joinFacts, nameOfParty} from '../wording';
+import {describeGuests, nameOfParty} from '../wording';
 
 function describeParty(event, party) {
   return joinFacts(

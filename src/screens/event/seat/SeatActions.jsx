@@ -1,4 +1,4 @@
-import {describeSeats} from '../../../components/EventCard';
+import {describeSeats} from '../../../utils/events';
 import {CapsuleButton, CapsuleStatus} from '../Capsule';
 import {usePhase} from '../usePhase';
 import {describeGuests, ENDINGS} from '../wording';

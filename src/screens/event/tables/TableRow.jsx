@@ -3,9 +3,10 @@ import Chip from '../../../components/Chip';
 import Tag from '../../../components/Tag';
 import {updateMySeat} from '../../../services/events';
 import {tones} from '../../../theme';
+import {joinFacts} from '../../../utils/wording';
 import RowWithAction from '../RowWithAction';
 import {useEventAction} from '../useEventAction';
-import {joinFacts, nameOfParty, nameOfTable} from '../wording';
+import {nameOfParty, nameOfTable} from '../wording';
 import {canJoinTable, partiesAt} from './occupancy';
 
 const withGuests = party =>

@@ -7,7 +7,7 @@ import {StyleSheet} from 'react-native';
 import ChoiceField, {optionsOf} from '../../../components/ChoiceField';
 import Row from '../../../components/Row';
 import TimeField from '../../../components/TimeField';
-import TimezoneField from '../../editor/TimezoneField';
+import TimezoneField from '../../../components/TimezoneField';
 import {endTimeOf, minutesBetween} from './clockTimes';
 
 const DAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0].map(value => ({

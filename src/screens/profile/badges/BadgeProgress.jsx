@@ -1,7 +1,6 @@
 import {BADGE_TIERS} from '@tablemoot/rules/badges';
 import {StyleSheet, View} from 'react-native';
-import {colors, radii} from '../../../theme';
-import {enamels} from '../../../themeProfile';
+import {colors, enamels, radii} from '../../../theme';
 
 export function describeProgress({count, nextTier}) {
   if (!nextTier) return 'Every tier earned';

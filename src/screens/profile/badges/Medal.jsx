@@ -1,7 +1,6 @@
 import {useId} from 'react';
 import Svg, {Circle, Defs, LinearGradient, Path, Stop} from 'react-native-svg';
-import {colors} from '../../../theme';
-import {badgePaints, enamels, metals} from '../../../themeProfile';
+import {badgePaints, colors, enamels, metals} from '../../../theme';
 import {PICTURES, RIBBON, RIMS, sparkle} from './artwork';
 
 const GLOSS = 'M-29 11A31 31 0 0 1 20 -23.7Q-14 -20 -29 11z';

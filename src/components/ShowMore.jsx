@@ -1,4 +1,4 @@
-import Button from '../../components/Button';
+import Button from './Button';
 
 /** Fetches a paged query's next page, for a list that is not a screen's whole body. */
 export default function ShowMore({query, title}) {

@@ -20,7 +20,7 @@ import {useDraft} from './useDraft';
  * The editor's form, kept as a draft. It edits `event`, or creates one without.
  * `problem` is a failed save that no single field is to blame for.
  */
-export function useEventForm({slot, base, event, onFieldErrors}) {
+export function useEditorForm({slot, base, event, onFieldErrors}) {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const {draft, wasRestored, amend, keep, drop} = useDraft({
