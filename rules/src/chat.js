@@ -1,7 +1,7 @@
 import {object} from 'yup';
 import {choice, id, optional, text} from './fields.js';
 
-export const LONGEST_MESSAGE = 2000;
+const LONGEST_MESSAGE = 2000;
 export const MESSAGES_A_MINUTE = 120;
 
 export const roomLookupSchema = object({

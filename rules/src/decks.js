@@ -1,6 +1,6 @@
 import {array, object} from 'yup';
 import {choice, id, integer, optional, patterned, text} from './fields.js';
-import {findFormat, MAGIC_FORMATS} from './gameSystems.js';
+import {findFormat, MAGIC_FORMATS, NOT_A_MAGIC_FORMAT} from './gameSystems.js';
 
 export const DECKS_PER_USER = 100;
 export const ENTRIES_PER_DECK = 300;
@@ -26,7 +26,7 @@ export const deckSchema = object({
   format: patterned('Format', {
     tidy: typed => findFormat('mtg', typed) ?? typed.trim(),
     matches: format => MAGIC_FORMATS.includes(format),
-    message: `Format must be one of: ${MAGIC_FORMATS.join(', ')}.`,
+    message: NOT_A_MAGIC_FORMAT,
   }),
   cards: array(entrySchema)
     .typeError('Cards must be a list.')

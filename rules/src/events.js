@@ -10,13 +10,14 @@ import {
   optional,
   text,
 } from './fields.js';
-import {findFormat, GAME_SYSTEMS, MAGIC_FORMATS} from './gameSystems.js';
+import {gameId} from './games.js';
+import {findFormat, GAME_SYSTEMS, NOT_A_MAGIC_FORMAT} from './gameSystems.js';
 import {TIERS} from './tiers.js';
 
 export const PLAYER_LIMIT = {min: 2, max: TIERS.pro.playerLimit};
 export const GUESTS = {min: 0, max: 3};
 export const LONGEST_EVENT_DAYS = 7;
-export const POINTS = {min: 0, max: 100_000};
+const POINTS = {min: 0, max: 100_000};
 export const ROUNDS = {min: 1, max: PLAYER_LIMIT.max};
 export const TABLE_SEATS = {min: 1, max: PLAYER_LIMIT.max};
 export const TABLE_SIZE = {min: 2, max: 20};
@@ -73,15 +74,13 @@ const format = optional(text('Format', {max: 60})).when(
           (typeof value === 'string' && findFormat(gameSystem, value)) || value,
       )
       .test({
-        message: `Format must be one of: ${MAGIC_FORMATS.join(', ')}.`,
+        message: NOT_A_MAGIC_FORMAT,
         test: value =>
           !value ||
           !GAME_SYSTEMS[gameSystem]?.formatsAreFixed ||
           Boolean(findFormat(gameSystem, value)),
       }),
 );
-
-const gameId = integer('Game', {min: 1, max: 999_999_999});
 
 const listOf = (item, plural, most) =>
   array(item)

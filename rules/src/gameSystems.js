@@ -17,6 +17,8 @@ export const MAGIC_FORMATS = [
   'Sealed',
 ];
 
+export const NOT_A_MAGIC_FORMAT = `Format must be one of: ${MAGIC_FORMATS.join(', ')}.`;
+
 // Magic's formats are a closed list. The others are presets beside "Other".
 export const GAME_SYSTEMS = {
   board: {label: 'Board games', formats: []},

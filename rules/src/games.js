@@ -1,9 +1,11 @@
 import {object} from 'yup';
-import {text} from './fields.js';
+import {integer, text} from './fields.js';
 import {foldText} from './text.js';
 
 export const MAX_GAME_ID = 999_999_999;
 export const LONGEST_GAME_SEARCH = 100;
+
+export const gameId = integer('Game', {min: 1, max: MAX_GAME_ID});
 
 export const gameSearchSchema = object({
   q: text('Search', {max: LONGEST_GAME_SEARCH}),

@@ -2,13 +2,13 @@ import {array, object} from 'yup';
 import {eventSchema, PLAYER_LIMIT} from './events.js';
 import {
   choice,
+  clockTime,
   id,
   integer,
   localDateTime,
   optional,
-  patterned,
 } from './fields.js';
-import {MAX_GAME_ID} from './games.js';
+import {gameId} from './games.js';
 import {TIERS} from './tiers.js';
 
 export const TABLE_COUNT = {min: 1, max: 10};
@@ -23,7 +23,7 @@ export const DATE_VOTES = {
 };
 
 /** `votes` counts each answer: `{yes, maybe, no}`. */
-export const scoreDate = votes =>
+const scoreDate = votes =>
   Object.entries(DATE_VOTES).reduce(
     (score, [answer, {points}]) => score + points * votes[answer],
     0,
@@ -96,15 +96,12 @@ export const dateVoteSchema = object({
 
 export const tableGameSchema = object({
   index: integer('Table', {min: 0, max: TABLE_COUNT.max - 1}),
-  gameId: optional(integer('Game', {min: 1, max: MAX_GAME_ID})),
+  gameId: optional(gameId),
 });
 
 export const finalizeSchema = object({
   dateOptionId: optional(id('Date')),
-  endTime: patterned('End', {
-    matches: value => /^([01]\d|2[0-3]):[0-5]\d$/.test(value),
-    message: 'End must be a time, written like 22:00.',
-  }),
+  endTime: clockTime('End'),
   location,
   timezone,
   playerLimit,

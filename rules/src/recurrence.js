@@ -3,7 +3,7 @@ import {choice, clockTime, integer, optional} from './fields.js';
 
 export const WEEKS_AHEAD = 4;
 export const RECURRENCES_A_GROUP = 10;
-export const DURATION_MINUTES = {min: 15, max: 24 * 60};
+const DURATION_MINUTES = {min: 15, max: 24 * 60};
 export const LAST_WEEK = 5;
 
 export const RECURRENCE_RULES = {

@@ -1,5 +1,5 @@
+import {formatZone} from '@tablemoot/rules/placeWording';
 import GlobeAltIcon from 'react-native-heroicons/outline/GlobeAltIcon';
-import {formatZone} from '../utils/wallClock';
 import TownField from './TownField';
 
 export default function TimezoneField({value, onChange, error}) {

@@ -1,5 +1,6 @@
+import {formatZone} from '@tablemoot/rules/placeWording';
 import {useServices} from '../context/ServicesContext';
-import {formatClock, formatDay, formatZone} from '../utils/wallClock';
+import {formatClock, formatDay} from '../utils/wallClock';
 
 /** Writes a venue's wall-clock times in this phone's 12 or 24 hour habit. */
 export function useVenueTime() {

@@ -54,6 +54,3 @@ export function formatClock(wallClock, uses24HourClock) {
   const hour = Number(time.slice(0, 2));
   return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? 'AM' : 'PM'}`;
 }
-
-export const formatZone = timezone =>
-  `${timezone.split('/').pop().replace(/_/g, ' ')} time`;

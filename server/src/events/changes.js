@@ -1,9 +1,9 @@
 import {isDeepStrictEqual} from 'node:util';
 import {DIFFICULTIES, STRUCTURES} from '@tablemoot/rules/events';
 import {GAME_SYSTEMS} from '@tablemoot/rules/gameSystems';
-import {describeLocation} from '@tablemoot/rules/placeWording';
+import {describeLocation, formatZone} from '@tablemoot/rules/placeWording';
 import {publicLocation} from './access.js';
-import {clockOf, dateOf, momentOf, zoneOf} from './wording.js';
+import {clockOf, dateOf, momentOf} from './wording.js';
 
 const fromTo =
   (label, write = value => value ?? 'none') =>
@@ -30,7 +30,7 @@ function placeMoved(before, after) {
 const URGENT = {
   localStart: timeMoved('Start'),
   localEnd: timeMoved('End'),
-  timezone: fromTo('Time zone', zoneOf),
+  timezone: fromTo('Time zone', formatZone),
   location: placeMoved,
 };
 

@@ -15,6 +15,7 @@ import {resolveSchedule} from './schedule.js';
 import {addParty} from './seats.js';
 import {addTables} from './tables.js';
 import {setCompletion, setReminder} from './timers.js';
+import {chooseTimezone} from './timezone.js';
 
 const EVENTS_A_DAY = 200;
 
@@ -41,8 +42,7 @@ export async function createEvent(
   await requireOwnGroup(tx, hostId, fields.groupId);
   await requireKnownGames(tx, 'gameIds', gameIds);
 
-  const timezone =
-    fields.timezone ?? (await nearestPlace(tx, location)).timezone;
+  const timezone = await chooseTimezone(tx, fields);
   const schedule = resolveSchedule({...fields, timezone});
   requireFutureStart(schedule);
   // The town follows the public point, so it says nothing more about a home.

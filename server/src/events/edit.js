@@ -20,6 +20,7 @@ import {SETUP_COLUMNS} from './present.js';
 import {resolveSchedule} from './schedule.js';
 import {resizeEvent} from './seats.js';
 import {setCompletion, setReminder} from './timers.js';
+import {reviseTimezone} from './timezone.js';
 
 const EDITABLE = Object.keys(editedEventSchema.omit(['version']).fields);
 const systemSchema = editedEventSchema.pick(['gameSystem']).partial();
@@ -41,16 +42,6 @@ function applyChanges(before, changes) {
   const format = before.format && findFormat(gameSystem, before.format);
   const points = pointsRule(gameSystem, format) ? before.points : null;
   return parse(editedEventSchema, {...before, format, points, ...changes});
-}
-
-/** A pin moved into another zone takes the event along. Otherwise the host's choice stands. */
-async function chooseTimezone(tx, before, {location, timezone}, isZoneSent) {
-  if (isZoneSent && timezone) return timezone;
-  const zoneAt = async pin => (await nearestPlace(tx, pin)).timezone;
-  const pinZone = await zoneAt(location);
-  return isZoneSent || pinZone !== (await zoneAt(before.location))
-    ? pinZone
-    : before.timezone;
 }
 
 /** A time that the host left alone keeps its stored instant. */
@@ -117,12 +108,7 @@ export async function editEvent(tx, eventId, userId, changes = {}) {
     hostPlays: Boolean(event.myParty),
   });
   const {version, ...asked} = applyChanges(before, changes);
-  const timezone = await chooseTimezone(
-    tx,
-    before,
-    asked,
-    'timezone' in changes,
-  );
+  const timezone = await reviseTimezone(tx, before, asked, changes);
   const schedule = reschedule(event, {...asked, timezone});
   const town = await nearestPlace(tx, publicPoint(asked.location));
   const after = editableOf({

@@ -2,6 +2,7 @@
 import {sql} from '../platform/database.js';
 import {conflict} from '../platform/errors.js';
 import {findVisibleEvent, IS_REGISTERED, selectEvents} from './access.js';
+import {ENDINGS} from './wording.js';
 
 const LOCKED_COLUMNS = sql`, e.starts_at <= now() AS has_started,
   CASE WHEN ${IS_REGISTERED} THEN json_build_object(
@@ -36,11 +37,11 @@ export const isOpen = event =>
 
 export function requireNotOver(event) {
   if (event.status === 'completed')
-    throw conflict('registration_closed', 'This event is over.');
+    throw conflict('registration_closed', ENDINGS.completed);
 }
 
 export function requireScheduled(event) {
   requireNotOver(event);
   if (event.status === 'cancelled')
-    throw conflict('event_cancelled', 'This event was cancelled.');
+    throw conflict('event_cancelled', ENDINGS.cancelled);
 }

@@ -1,29 +1,20 @@
 import {LONGEST_EVENT_DAYS} from '@tablemoot/rules/events';
+import {formatZone} from '@tablemoot/rules/placeWording';
 import {Temporal} from 'temporal-polyfill';
 import {invalid} from '../platform/errors.js';
+import {clockOf, dayOf} from './wording.js';
 
 const {PlainDateTime} = Temporal;
-const toWallClock = dateTime => dateTime.toString({smallestUnit: 'minute'});
-
-/** The zone's proper name. A bare offset is refused: it knows no clock changes. */
-export function checkTimezone(timezone) {
-  try {
-    const {timeZoneId} = Temporal.Now.zonedDateTimeISO(timezone);
-    if (/^[A-Z]/.test(timeZoneId)) return timeZoneId;
-  } catch (error) {
-    if (!(error instanceof RangeError)) throw error;
-  }
-  throw invalid({timezone: 'Time zone must be a name like Europe/London.'});
-}
+export const toWallClock = dateTime =>
+  dateTime.toString({smallestUnit: 'minute'});
 
 /** A time that happens twice means the first; one that is skipped is refused. */
-export function toInstant(wallClock, timezone, field) {
+function toInstant(wallClock, timezone, field) {
   const asked = PlainDateTime.from(wallClock);
   const zoned = asked.toZonedDateTime(timezone, {disambiguation: 'earlier'});
   if (!zoned.toPlainDateTime().equals(asked)) {
-    const [date, time] = wallClock.split('T');
     throw invalid({
-      [field]: `${time} does not exist on ${date} in ${timezone}: the clocks go forward and skip it. Choose another time.`,
+      [field]: `${clockOf(wallClock)} does not exist on ${dayOf(wallClock)}, ${formatZone(timezone)}: the clocks go forward and skip it. Choose another time.`,
     });
   }
   return new Date(zoned.epochMilliseconds);
@@ -46,12 +37,7 @@ function resolveEnd(localStart, localEnd) {
 }
 
 /** Turns the venue's wall-clock times into instants. */
-export function resolveSchedule({
-  localStart,
-  localEnd: askedEnd,
-  timezone: askedZone,
-}) {
-  const timezone = checkTimezone(askedZone);
+export function resolveSchedule({localStart, localEnd: askedEnd, timezone}) {
   const localEnd = resolveEnd(localStart, askedEnd);
   return {
     timezone,

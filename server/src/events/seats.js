@@ -4,7 +4,7 @@
 import {reminderTime, seatsOf} from '@tablemoot/rules/events';
 import {countOf} from '@tablemoot/rules/text';
 import {empty, sql} from '../platform/database.js';
-import {conflict, Refusal} from '../platform/errors.js';
+import {conflict} from '../platform/errors.js';
 import {announceChange} from '../platform/liveRecords.js';
 import {isOpen, lockEventsOfPlayer} from './lock.js';
 import {tellHostOfDeparture, tellPromoted} from './notices.js';
@@ -133,7 +133,7 @@ export async function resizeEvent(tx, event, {playerLimit, hostPlays}) {
     const message = isJoining
       ? `With you playing, the limit must be at least ${seatsNeeded}.`
       : `${seatsNeeded} are already going. Remove players before lowering the limit.`;
-    throw new Refusal(409, 'not_enough_seats', message, {
+    throw conflict('not_enough_seats', message, {
       fields: {playerLimit: message},
     });
   }

@@ -1,4 +1,12 @@
-// Venue times as notices, mail and link pages write them.
+// An event as refusals, notices, mail and link pages word it.
+import {formatZone} from '@tablemoot/rules/placeWording';
+
+/** By status. A scheduled event has none. */
+export const ENDINGS = {
+  cancelled: 'This event was cancelled.',
+  completed: 'This event is over.',
+};
+
 const DAY = new Intl.DateTimeFormat('en-GB', {
   weekday: 'short',
   day: 'numeric',
@@ -8,15 +16,16 @@ const DAY = new Intl.DateTimeFormat('en-GB', {
 
 export const dateOf = wallClock => wallClock.slice(0, 10);
 export const clockOf = wallClock => wallClock.slice(11);
-export const zoneOf = timezone =>
-  `${timezone.split('/').pop().replace(/_/g, ' ')} time`;
+/** "Sat 10 Jul" */
+export const dayOf = wallClock =>
+  DAY.format(new Date(dateOf(wallClock))).replace(',', '');
 
 /** "Sat 10 Jul at 18:00" */
 export const momentOf = wallClock =>
-  `${DAY.format(new Date(dateOf(wallClock))).replace(',', '')} at ${clockOf(wallClock)}`;
+  `${dayOf(wallClock)} at ${clockOf(wallClock)}`;
 
 /** "Sat 10 Jul at 18:00 until 22:00, New York time" */
 export function describeSpan({localStart, localEnd, timezone}) {
   const writeEnd = dateOf(localStart) === dateOf(localEnd) ? clockOf : momentOf;
-  return `${momentOf(localStart)} until ${writeEnd(localEnd)}, ${zoneOf(timezone)}`;
+  return `${momentOf(localStart)} until ${writeEnd(localEnd)}, ${formatZone(timezone)}`;
 }

@@ -3,12 +3,7 @@ import {GAME_SYSTEMS} from '@tablemoot/rules/gameSystems';
 import {describeLocation} from '@tablemoot/rules/placeWording';
 import {visibleLocation} from '../events/access.js';
 import {eventPath} from '../events/calendar.js';
-import {describeSpan} from '../events/wording.js';
-
-const ENDINGS = {
-  cancelled: 'This event was cancelled.',
-  completed: 'This event is over.',
-};
+import {describeSpan, ENDINGS} from '../events/wording.js';
 
 // The same for a private event as for one that never was.
 export const MISSING_EVENT_PAGE = {

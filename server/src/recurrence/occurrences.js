@@ -1,12 +1,12 @@
 // The date arithmetic of a recurrence: no clock and no database.
 import {LAST_WEEK, WEEKS_AHEAD} from '@tablemoot/rules/recurrence';
 import {Temporal} from 'temporal-polyfill';
+import {toWallClock} from '../events/schedule.js';
 
 const {Instant, PlainDate} = Temporal;
 const DAYS_AHEAD = WEEKS_AHEAD * 7;
 
-const wallClockOf = zoned =>
-  zoned.toPlainDateTime().toString({smallestUnit: 'minute'});
+const wallClockOf = zoned => toWallClock(zoned.toPlainDateTime());
 
 /** Whether the recurrence has a night on a date such as 2027-03-10. */
 export function fallsOn({rule, weekday, weekOfMonth}, localDate) {

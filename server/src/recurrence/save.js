@@ -2,10 +2,10 @@ import {
   RECURRENCES_A_GROUP,
   recurrenceSchema,
 } from '@tablemoot/rules/recurrence';
+import {object} from 'yup';
 import {requireLimitInTier} from '../events/checks.js';
-import {checkTimezone} from '../events/schedule.js';
+import {chooseTimezone, reviseTimezone} from '../events/timezone.js';
 import {lockGroupAsAdmin} from '../groups/membership.js';
-import {nearestPlace} from '../places/nearest.js';
 import {raw, sql} from '../platform/database.js';
 import {conflict, requirePerk} from '../platform/errors.js';
 import {announceChange} from '../platform/liveRecords.js';
@@ -20,11 +20,8 @@ const COLUMNS =
   title, game_system, visibility, player_limit, difficulty`);
 const PLACE_COLUMNS = raw('kind, label, address, lat, lon');
 
-async function valuesOf(tx, fields) {
+function valuesOf(fields, timezone) {
   const weekOfMonth = fields.rule === 'weekly' ? null : fields.weekOfMonth;
-  const timezone = checkTimezone(
-    fields.timezone ?? (await nearestPlace(tx, fields.location)).timezone,
-  );
   return sql`${fields.rule}, ${fields.weekday}, ${weekOfMonth}, ${fields.time},
     ${fields.durationMinutes}, ${timezone}, ${fields.title}, ${fields.gameSystem},
     ${fields.visibility}, ${fields.playerLimit}, ${fields.difficulty}`;
@@ -49,13 +46,14 @@ export async function createRecurrence(tx, groupId, hostId, fields) {
     );
   }
 
+  const timezone = await chooseTimezone(tx, fields);
   const {id} = await tx.one(sql`
     WITH place AS (
       INSERT INTO locations (${PLACE_COLUMNS}) VALUES (${placeValuesOf(fields.location)})
       RETURNING id
     )
     INSERT INTO recurrences (group_id, host_id, location_id, ${COLUMNS})
-    VALUES (${groupId}, ${hostId}, (SELECT id FROM place), ${await valuesOf(tx, fields)})
+    VALUES (${groupId}, ${hostId}, (SELECT id FROM place), ${valuesOf(fields, timezone)})
     RETURNING id`);
   await makeNights(tx, await findRecurrence(tx, id));
   announceChange(tx, 'group', groupId);
@@ -63,25 +61,22 @@ export async function createRecurrence(tx, groupId, hostId, fields) {
 }
 
 function applyChanges(before, changes) {
-  const sent = parse(recurrenceSchema.pick(['timezone']), changes);
-  const fields = parse(recurrenceSchema, {...before, ...changes});
-  const isPinMoved = ['lat', 'lon'].some(
-    axis => fields.location[axis] !== before.location[axis],
-  );
-  // A new pin brings its own zone, unless one was sent with it.
-  return isPinMoved ? {...fields, timezone: sent.timezone} : fields;
+  // Spreading would hide that the body is a list or a text.
+  parse(object(), changes);
+  return parse(recurrenceSchema, {...before, ...changes});
 }
 
 /** Saves an admin's changes to a locked recurrence, and brings its nights into line. */
-export async function updateRecurrence(tx, before, admin, changes) {
+export async function updateRecurrence(tx, before, admin, changes = {}) {
   if (!before.active)
     throw conflict('recurrence_stopped', 'This recurring night was stopped.');
   const fields = applyChanges(before, changes);
+  const timezone = await reviseTimezone(tx, before, fields, changes);
   if (admin.id === before.host.id) requireTierFor(admin, fields);
 
   await tx.run(sql`
     WITH saved AS (
-      UPDATE recurrences SET (${COLUMNS}) = (${await valuesOf(tx, fields)})
+      UPDATE recurrences SET (${COLUMNS}) = (${valuesOf(fields, timezone)})
       WHERE id = ${before.id} RETURNING location_id
     )
     UPDATE locations SET (${PLACE_COLUMNS}) = (${placeValuesOf(fields.location)})

@@ -8,7 +8,8 @@ const inNewYork = (localStart, localEnd) =>
 test('a time that the clocks skip is refused with the reason', () => {
   assert.throws(() => inNewYork('2027-03-14T02:30', '2027-03-14T05:00'), {
     status: 400,
-    message: /02:30 does not exist on 2027-03-14.*clocks go forward/,
+    message:
+      /02:30 does not exist on Sun 14 Mar, New York time: the clocks go forward/,
   });
 });
 

@@ -117,6 +117,19 @@ test('a new pin brings its time zone to the nights', async () => {
   );
 });
 
+test('a zone that was corrected survives a move across town', async () => {
+  const {host, path, nights, recurrence} = await startRecurrence(server, {
+    timezone: 'America/Denver',
+  });
+  const moved = await host.patch(path, {
+    location: {...recurrence.location, lat: 45.6},
+  });
+  assert.deepEqual(
+    [moved, ...(await nights())].map(({timezone}) => timezone),
+    Array(5).fill('America/Denver'),
+  );
+});
+
 test('a new weekday replaces the nights, and going back restores all but one cancelled by hand', async () => {
   const {host, recurrence, path, nights} = await startRecurrence(server);
   await host.post(`/api/events/${(await nights())[0].id}/cancel`);

@@ -1,3 +1,4 @@
+import {formatZone} from '@tablemoot/rules/placeWording';
 import {useQuery} from '@tanstack/react-query';
 import DateField from '../../components/DateField';
 import Field from '../../components/Field';
@@ -6,13 +7,7 @@ import TimeField from '../../components/TimeField';
 import TimezoneField from '../../components/TimezoneField';
 import {useVenueTime} from '../../hooks/useVenueTime';
 import {nearestPlaceQuery} from '../../services/places';
-import {
-  daysAfter,
-  daysBetween,
-  formatDay,
-  formatZone,
-  today,
-} from '../../utils/wallClock';
+import {daysAfter, daysBetween, formatDay, today} from '../../utils/wallClock';
 import Disclosure from './Disclosure';
 import {daysUntilEnd, startingAt} from './eventValues';
 
