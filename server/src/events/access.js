@@ -7,26 +7,23 @@ import {tidyInviteCode} from '../platform/secrets.js';
 import {person} from '../users/people.js';
 
 const CARD_COLUMNS =
-  raw(`e.id, e.title, e.game_system, e.format, e.visibility, e.status,
-  e.starts_at, e.ends_at, e.timezone, e.local_start, e.local_end, e.difficulty,
-  e.player_limit, e.going_count, e.waitlist_count, e.host_id, e.group_id,
+  raw(`e.id, e.title, e.game_system AS "gameSystem", e.format, e.visibility, e.status,
+  e.starts_at AS "startsAt", e.ends_at AS "endsAt", e.timezone, e.local_start AS "localStart", e.local_end AS "localEnd", e.difficulty,
+  e.player_limit AS "playerLimit", e.going_count AS "goingCount", e.waitlist_count AS "waitlistCount", e.host_id AS "hostId", e.group_id AS "groupId",
   e.town, e.lat, e.lon`);
 
 /**
  * SQL that reads events, as `e`, with how one user stands to each. Follow it
- * with a WHERE clause; `source` stands in for the events table.
+ * with a WHERE clause.
  */
-export const selectEvents = (
-  userId,
-  {source = raw('events'), extraColumns = raw('')} = {},
-) => sql`
+export const selectEvents = (userId, {extraColumns = raw('')} = {}) => sql`
   SELECT ${CARD_COLUMNS}, ${person('host')} AS host,
-    l.kind AS place_kind, l.label, l.address, l.lat AS exact_lat, l.lon AS exact_lon,
-    coalesce(e.host_id = ${userId}, false) AS is_host,
-    coalesce(member.status = 'active', false) AS is_member,
-    mine.status AS my_status, mine.address_shared AS address_shared_with_me
+    l.kind AS "placeKind", l.label, l.address, l.lat AS "exactLat", l.lon AS "exactLon",
+    coalesce(e.host_id = ${userId}, false) AS "isHost",
+    coalesce(member.status = 'active', false) AS "isMember",
+    mine.status AS "myStatus", mine.address_shared AS "addressSharedWithMe"
     ${extraColumns}
-  FROM ${source} e
+  FROM events e
   JOIN locations l ON l.id = e.location_id
   LEFT JOIN users host ON host.id = e.host_id
   LEFT JOIN registrations mine ON mine.event_id = e.id AND mine.user_id = ${userId}

@@ -1,5 +1,5 @@
 import {empty, raw, sql} from '../platform/database.js';
-import {PAGE_SIZE, readCursor, toPage} from '../platform/paging.js';
+import {readCursor, ROWS_A_PAGE, toPage} from '../platform/paging.js';
 import {isVisibleWithoutLink, selectEvents} from './access.js';
 import {presentCard} from './present.js';
 
@@ -11,24 +11,40 @@ const LATEST_FIRST = {
   beyond: raw('<'),
 };
 
-async function pageOfCards(db, selection, query, {order, beyond}) {
-  const cursor = readEventCursor(query);
-  const events = await db.many(sql`
-    ${selection}
-    ${cursor ? sql`AND (e.starts_at, e.id) ${beyond} (${cursor[0]}, ${cursor[1]})` : empty}
-    ORDER BY ${order} LIMIT ${PAGE_SIZE + 1}`);
+/** A page of cards for the events whose ids a query chooses. */
+export async function pageOfCards(
+  db,
+  userId,
+  ids,
+  {order = SOONEST_FIRST.order, present = presentCard},
+) {
+  const events = await db.manyAsJson(sql`
+    ${selectEvents(userId)}
+    WHERE e.id = ANY(ARRAY(${ids})) AND ${isVisibleWithoutLink(userId)} ORDER BY ${order}`);
   return toPage(events, {
-    cursorOf: event => [event.startsAt, event.id],
-    present: presentCard,
+    cursorOf: event => [new Date(event.startsAt), event.id],
+    present,
   });
 }
 
-/** A page of a group's unfinished events. `query` may hold a `cursor`. */
-export function listGroupEvents(db, groupId, userId, query = {}) {
-  const selection = sql`${selectEvents(userId)}
-    WHERE e.group_id = ${groupId} AND e.status = 'scheduled' AND ${isVisibleWithoutLink(userId)}`;
-  return pageOfCards(db, selection, query, SOONEST_FIRST);
+function pageWhere(db, userId, condition, query, {order, beyond}) {
+  const cursor = readEventCursor(query);
+  const ids = sql`
+    SELECT e.id FROM events e WHERE ${condition}
+    ${cursor ? sql`AND (e.starts_at, e.id) ${beyond} (${cursor[0]}, ${cursor[1]})` : empty}
+    ORDER BY ${order} LIMIT ${ROWS_A_PAGE}`;
+  return pageOfCards(db, userId, ids, {order});
 }
+
+/** A page of a group's unfinished events, for a member. `query` may hold a `cursor`. */
+export const listGroupEvents = (db, groupId, userId, query = {}) =>
+  pageWhere(
+    db,
+    userId,
+    sql`e.group_id = ${groupId} AND e.status = 'scheduled'`,
+    query,
+    SOONEST_FIRST,
+  );
 
 /** SQL for the events in which a user has one role or, with none named, any. */
 export function idsOfMyEvents(userId, role) {
@@ -46,12 +62,13 @@ export function idsOfMyEvents(userId, role) {
 /** Unfinished events soonest first or, for `past`, completed and cancelled ones latest first. */
 export function listMyEvents(db, userId, role, query) {
   const isPast = role === 'past';
-  const selection = sql`${selectEvents(userId)}
-    WHERE e.id IN (${idsOfMyEvents(userId, role)}) AND (e.status <> 'scheduled') = ${isPast}
+  const condition = sql`
+    e.id = ANY(ARRAY(${idsOfMyEvents(userId, role)})) AND (e.status <> 'scheduled') = ${isPast}
       ${role === 'going' ? sql`AND e.host_id <> ${userId}` : empty}`;
-  return pageOfCards(
+  return pageWhere(
     db,
-    selection,
+    userId,
+    condition,
     query,
     isPast ? LATEST_FIRST : SOONEST_FIRST,
   );

@@ -1,11 +1,9 @@
 import {boundingBoxes, distanceKm} from '@tablemoot/rules/geo';
 import {join, raw, sql} from '../platform/database.js';
-import {PAGE_SIZE, toPage} from '../platform/paging.js';
-import {selectEvents} from './access.js';
+import {ROWS_A_PAGE} from '../platform/paging.js';
+import {pageOfCards} from './lists.js';
 import {presentCard} from './present.js';
 
-// A literal, so that the planner knows how few rows it needs.
-const ROWS_WANTED = raw(String(PAGE_SIZE + 1));
 const HOUR_MS = 3_600_000;
 // No venue's clock is further than this from UTC.
 const WIDEST_OFFSET_HOURS = 14;
@@ -37,24 +35,24 @@ function filtersOf(
   ].filter(Boolean);
 }
 
-// The index keeps each half-degree square's events in order of start.
+// The index keeps each half-degree square's events in order of start. LATERAL
+// makes the spans run one after another, which is what lets the last LIMIT stop them.
 const soonestIn = ({south, north, west, east}, from, filters) => sql`(
-  SELECT found.* FROM ${WIDENING_SPANS}, LATERAL (
-    SELECT in_square.*
+  SELECT id FROM ${WIDENING_SPANS}, LATERAL (
+    SELECT id
     FROM generate_series(half_degree(${south}), half_degree(${north})) square_row,
       generate_series(half_degree(${west}), half_degree(${east})) square_column,
       LATERAL (
-        SELECT * FROM events
+        SELECT id, starts_at FROM events
         WHERE half_degree(lat) = square_row AND half_degree(lon) = square_column
           AND starts_at >= ${from}::timestamptz + span.opens
           AND starts_at < ${from}::timestamptz + span.closes
           AND lat BETWEEN ${south} AND ${north} AND lon BETWEEN ${west} AND ${east}
           AND ${filters}
-        ORDER BY starts_at, id LIMIT ${ROWS_WANTED}
+        ORDER BY starts_at, id LIMIT ${ROWS_A_PAGE}
       ) in_square
-    ORDER BY starts_at, id LIMIT ${ROWS_WANTED}
-  ) found
-  ORDER BY span.number, found.starts_at, found.id LIMIT ${ROWS_WANTED})`;
+    ORDER BY starts_at, id LIMIT ${ROWS_A_PAGE}
+  ) found LIMIT ${ROWS_A_PAGE})`;
 
 /** Public events that have not started, soonest first. */
 export async function searchNearby(db, userId, search, cursor) {
@@ -71,13 +69,7 @@ export async function searchNearby(db, userId, search, cursor) {
   const boxes = boundingBoxes(search, search.radiusKm).map(box =>
     soonestIn(box, from, filters),
   );
-  const source = sql`(${join(boxes, ' UNION ALL ')})`;
-
-  const rows = await db.many(
-    sql`${selectEvents(userId, {source})} ORDER BY e.starts_at, e.id`,
-  );
-  return toPage(rows, {
-    cursorOf: event => [event.startsAt, event.id],
+  return pageOfCards(db, userId, join(boxes, ' UNION ALL '), {
     present: event =>
       Object.assign(presentCard(event), {
         distanceKm: Math.round(distanceKm(search, event) * 10) / 10,

@@ -1,8 +1,10 @@
 import {EventEmitter} from 'node:events';
 import {userInfo} from 'node:os';
 import pg from 'pg';
+import sql from 'sql-template-tag';
 
-export {default as sql, empty, join, raw} from 'sql-template-tag';
+export {empty, join, raw} from 'sql-template-tag';
+export {sql};
 
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
@@ -50,6 +52,13 @@ function queriesOn(client) {
   return {
     /** All rows, with camelCase keys. */
     many,
+    /**
+     * The same rows, sent as one JSON value, which is parsed in half the time when
+     * they are many or wide. Columns keep their own names, and times come as text.
+     */
+    manyAsJson: async query =>
+      (await many(sql`SELECT json_agg(row) AS rows FROM (${query}) row`))[0]
+        .rows ?? [],
     /** The first row, or undefined. */
     one: async query => (await many(query))[0],
     /** The number of rows changed. */

@@ -1,7 +1,10 @@
 import {UUID} from '@tablemoot/rules/fields';
+import {raw} from './database.js';
 import {invalid} from './errors.js';
 
 export const PAGE_SIZE = 20;
+/** The LIMIT for `toPage`. A literal, so that the planner knows how few rows it needs. */
+export const ROWS_A_PAGE = raw(String(PAGE_SIZE + 1));
 
 const isText = value => typeof value === 'string' && !value.includes('\0');
 
