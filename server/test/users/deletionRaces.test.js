@@ -33,7 +33,7 @@ test('a seat asked for from a second phone during a deletion is not left taken',
 
   await deleteAccount(db, ada.id, [...features, secondPhone]);
 
-  assert.notEqual((await registering).status, 200);
+  assert.equal((await registering).status, 409);
   assert.equal((await ben.get(`/api/events/${event.id}`)).goingCount, 1);
 });
 

@@ -57,7 +57,7 @@ export const INFO_PAGES = {
       ],
       [
         'Deleting your account',
-        'Delete account, in Settings, erases your records at once. Events that have ended remain for their players, without your name or home address.',
+        'Delete account, in Settings, erases your records at once. Events that you hosted keep their title, without your name, notes or home address. Barcodes that you matched to games stay, with no link to you.',
       ],
     ],
   },

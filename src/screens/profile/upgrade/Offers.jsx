@@ -1,13 +1,10 @@
-import {useNavigation} from '@react-navigation/native';
 import {isAbove, TIERS} from '@tablemoot/rules/tiers';
 import {useQuery} from '@tanstack/react-query';
 import Button from '../../../components/Button';
 import Column from '../../../components/Column';
 import ListRow from '../../../components/ListRow';
 import QueryFallback from '../../../components/QueryFallback';
-import Row from '../../../components/Row';
 import Skeleton from '../../../components/Skeleton';
-import Text from '../../../components/Text';
 import {showToast} from '../../../components/Toast';
 import {useServerAction} from '../../../hooks/useServerAction';
 import {accountQuery} from '../../../services/account';
@@ -23,28 +20,6 @@ const announceRestored = account =>
   account
     ? showToast('Your purchases are restored.')
     : showToast('There are no purchases to restore.', {tone: 'neutral'});
-
-function SmallPrint() {
-  const navigation = useNavigation();
-  const open = page => () => navigation.navigate('InfoPage', {page});
-  return (
-    <>
-      <Text variant="small" tone="quiet" align="center">
-        A plan renews until you change or cancel it in your app store's
-        subscription settings.
-      </Text>
-      <Row>
-        <Button fill variant="quiet" title="Terms" onPress={open('terms')} />
-        <Button
-          fill
-          variant="quiet"
-          title="Privacy"
-          onPress={open('privacy')}
-        />
-      </Row>
-    </>
-  );
-}
 
 /** The tiers above the account's own, at the store's prices. */
 export default function Offers({billing, account, requiredTier}) {
@@ -89,7 +64,6 @@ export default function Offers({billing, account, requiredTier}) {
         busy={restore.isPending}
         onPress={restore.run}
       />
-      <SmallPrint />
     </Column>
   );
 }

@@ -10,6 +10,7 @@ import Text from '../../../components/Text';
 import {useServices} from '../../../context/ServicesContext';
 import {useAccountQuery} from '../../../hooks/useAccount';
 import Offers from './Offers';
+import SmallPrint from './SmallPrint';
 import TierTable from './TierTable';
 
 export default function Upgrade({navigation, route}) {
@@ -41,10 +42,6 @@ export default function Upgrade({navigation, route}) {
             <Banner icon={LockClosedIcon} tone="warning" text={reason} />
           ))}
         <TierTable currentTier={account.tier} wantedPerk={perk} />
-        <Text variant="small" tone="quiet" align="center">
-          Hosting, joining, event chat, your collection and the toolbox are
-          free. If a plan ends, you keep everything you made.
-        </Text>
         {billing ? (
           <Offers
             billing={billing}
@@ -61,6 +58,11 @@ export default function Upgrade({navigation, route}) {
             />
           </>
         )}
+        <Text variant="small" tone="quiet" align="center">
+          Hosting, joining, event chat, your collection and the toolbox are
+          free. If a plan ends, you keep everything you made.
+        </Text>
+        {billing && <SmallPrint />}
       </ScrollBody>
     </Screen>
   );
