@@ -37,7 +37,7 @@ export const INFO_PAGES = {
     sections: [
       [
         'What we keep',
-        'Your email address, display name and settings, and what you add: a photo, home city, events, seats, groups, votes, messages, games, decks, blocks and reports. We also keep your badges, your purchases and the BoardGameGeek username that you import from.',
+        'Your email address, display name and settings, and what you add: a photo, home city, events, seats, groups, votes, messages, games, decks, blocks and reports. We also keep your badges, your purchases and the BoardGameGeek username that you import from. Notices in your inbox are deleted after 90 days.',
       ],
       [
         'What other players see',
