@@ -283,7 +283,7 @@ test('the random game fits the players and the time, and survives a relaunch', a
   await phone.radio('4').click();
   await phone.radio('30 min').click();
   await expect(phone.heading('No game fits')).toBeVisible();
-  await expect(phone.button('Pick a game')).toBeDisabled();
+  await expect(phone.button('No game fits')).toBeDisabled();
   await phone.review('collection-random-none');
   await phone.radio('90 min').click();
   await phone.button('Pick a game').click();

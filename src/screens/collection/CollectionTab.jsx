@@ -4,6 +4,7 @@ import {useState} from 'react';
 import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
 import RectangleStackIcon from 'react-native-heroicons/outline/RectangleStackIcon';
 import Button from '../../components/Button';
+import Column from '../../components/Column';
 import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
 import SearchPill from '../../components/SearchPill';
@@ -18,7 +19,7 @@ export default function CollectionTab({navigation}) {
   const add = () => navigation.navigate('AddGame');
 
   const empty = (
-    <>
+    <Column gap="md">
       <EmptyState
         icon={RectangleStackIcon}
         title="Your shelf is empty"
@@ -26,7 +27,7 @@ export default function CollectionTab({navigation}) {
         <Button needsServer title="Add a game" onPress={add} />
       </EmptyState>
       <CollectionTools />
-    </>
+    </Column>
   );
 
   return (

@@ -39,7 +39,10 @@ function Outcome({drawn, fitCount}) {
   const [title, detail] = drawn
     ? [drawn.name, summarizeGame(drawn)]
     : fitCount > 0
-      ? [countOf(fitCount, 'game fits', 'games fit'), 'Each is as likely.']
+      ? [
+          countOf(fitCount, 'game fits', 'games fit'),
+          'Set the players and time, then pick.',
+        ]
       : ['No game fits', 'Allow more time, or change the players.'];
   return (
     <Card style={styles.outcome}>
@@ -81,13 +84,13 @@ export default function GameDraw({games, ...screen}) {
     body.current.scrollTo({y: 0});
   }
 
-  const again = candidates.length > 0 ? 'Pick another' : 'No other game fits';
+  const invitation = drawn ? 'Pick another' : 'Pick a game';
+  const obstacle = drawn ? 'No other game fits' : 'No game fits';
   return (
     <Screen
       footer={
         <Button
-          variant="accent"
-          title={drawn ? again : 'Pick a game'}
+          title={candidates.length > 0 ? invitation : obstacle}
           disabled={candidates.length === 0}
           onPress={draw}
         />

@@ -32,7 +32,7 @@ function MatchBox({barcode, suggested, onAdded}) {
         text={
           suggested
             ? 'Find the right game, and your correction is saved.'
-            : "We don't know this barcode yet. Find the game, and the next scan will."
+            : "We don't know this barcode yet. Find the game by its title, and we'll remember it."
         }
       />
     </GameSearchScreen>
