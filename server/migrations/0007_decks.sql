@@ -20,6 +20,9 @@ CREATE TABLE decks (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   name text NOT NULL,
   format text NOT NULL,
+  main_count integer NOT NULL DEFAULT 0,
+  side_count integer NOT NULL DEFAULT 0,
+  problem_count integer NOT NULL DEFAULT 0,
   created_at timestamptz(3) NOT NULL DEFAULT now()
 );
 CREATE INDEX ON decks (user_id, created_at, id);

@@ -16,6 +16,14 @@ const ADDRESSES = {
   SCRYFALL_BASE_URL: {schemes: /^https?:/, example: 'https://api.scryfall.com'},
 };
 
+const NUMBERS = [
+  'DATABASE_POOL_SIZE',
+  'BGG_GAP_MS',
+  'BGG_TIMEOUT_MS',
+  'SCRYFALL_GAP_MS',
+  'SCRYFALL_TIMEOUT_MS',
+];
+
 /** The environment over the repository's `.env`, without blank values. */
 export function readEnvironment() {
   dotenv.config({
@@ -43,6 +51,10 @@ function findProblems(env, required) {
   );
   if (env.PORT && !(/^\d+$/.test(env.PORT) && env.PORT < 65536)) {
     problems.push('PORT must be a number up to 65535');
+  }
+  for (const name of NUMBERS) {
+    if (!/^\d*$/.test(env[name] ?? ''))
+      problems.push(`${name} must be a whole number`);
   }
   return problems;
 }

@@ -3,12 +3,11 @@ import {lockEvent, requireScheduled} from '../events/lock.js';
 import {sql} from '../platform/database.js';
 import {conflict, notFound} from '../platform/errors.js';
 import {announceChange} from '../platform/liveRecords.js';
-import {PAGE_SIZE, toPage} from '../platform/paging.js';
+import {ROWS_A_PAGE, toPage} from '../platform/paging.js';
 import {person} from '../users/people.js';
-import {summarize, SUMMARY_COLUMNS} from './read.js';
+import {SUMMARY_COLUMNS} from './read.js';
 
-const selectAttached = eventId => sql`
-  SELECT ${SUMMARY_COLUMNS}, ${person('owner')} AS owner, r.queue_number
+const attachedTo = eventId => sql`
   FROM registrations r
   JOIN decks d ON d.id = r.deck_id
   JOIN users owner ON owner.id = r.user_id
@@ -17,20 +16,21 @@ const selectAttached = eventId => sql`
 export async function readMyAttachment(db, eventId, userId) {
   await findVisibleEvent(db, eventId, {userId});
   const deck = await db.one(
-    sql`${selectAttached(eventId)} AND r.user_id = ${userId}`,
+    sql`SELECT ${SUMMARY_COLUMNS} ${attachedTo(eventId)} AND r.user_id = ${userId}`,
   );
-  return {deck: deck ? summarize(deck) : null};
+  return {deck: deck ?? null};
 }
 
 /** For the host: the decks that the other players attached. */
 export async function listPlayersDecks(db, eventId, hostId, after) {
   requireHost(await findVisibleEvent(db, eventId, {userId: hostId}));
   const rows = await db.many(sql`
-    ${selectAttached(eventId)} AND r.user_id <> ${hostId} AND r.queue_number > ${after?.[0] ?? 0}
-    ORDER BY r.queue_number LIMIT ${PAGE_SIZE + 1}`);
+    SELECT ${SUMMARY_COLUMNS}, ${person('owner')} AS owner, r.queue_number
+    ${attachedTo(eventId)} AND r.user_id <> ${hostId} AND r.queue_number > ${after?.[0] ?? 0}
+    ORDER BY r.queue_number LIMIT ${ROWS_A_PAGE}`);
   return toPage(rows, {
     cursorOf: deck => [deck.queueNumber],
-    present: deck => ({...summarize(deck), owner: deck.owner}),
+    present: ({queueNumber, ...deck}) => deck,
   });
 }
 

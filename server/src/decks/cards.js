@@ -5,8 +5,7 @@ import {toCursor} from '../platform/paging.js';
 import {IDS_PER_CALL} from './scryfall.js';
 
 // In id order, so that two searches that share cards cannot deadlock.
-const storeCards = (db, cards) =>
-  db.run(sql`
+const upsertCards = cards => sql`
     INSERT INTO cards (id, name, mana_cost, type_line, oracle_text, image_url,
       copy_limit, legalities, fetched_at, asked_at)
     SELECT DISTINCT ON (id) *, now(), now()
@@ -16,7 +15,18 @@ const storeCards = (db, cards) =>
     ON CONFLICT (id) DO UPDATE SET name = excluded.name, mana_cost = excluded.mana_cost,
       type_line = excluded.type_line, oracle_text = excluded.oracle_text,
       image_url = excluded.image_url, copy_limit = excluded.copy_limit,
-      legalities = excluded.legalities, fetched_at = now(), asked_at = now()`);
+      legalities = excluded.legalities, fetched_at = now(), asked_at = now()`;
+
+const storeCards = (db, cards) =>
+  db.transaction(async tx => {
+    // The join sees the cards as they were before this statement.
+    const changed = await tx.many(sql`
+      WITH stored AS (${upsertCards(cards)} RETURNING *)
+      SELECT id FROM stored JOIN cards was USING (id)
+      WHERE (stored.legalities, stored.copy_limit) IS DISTINCT FROM (was.legalities, was.copy_limit)`);
+    if (changed.length > 0)
+      await addJob(tx, 'recheckDecks', {cardIds: changed.map(card => card.id)});
+  });
 
 /** Scryfall lists by name, which puts "Shock" below "Aftershock". */
 function bestFirst(cards, search) {

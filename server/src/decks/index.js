@@ -12,6 +12,7 @@ import {attachDeck, listPlayersDecks, readMyAttachment} from './attachments.js';
 import {refreshDeckCards, searchCards} from './cards.js';
 import {listDecks, readDeck} from './read.js';
 import {createScryfall} from './scryfall.js';
+import {recheckDecks} from './summaries.js';
 import {createDeck, deleteDeck, updateDeck} from './write.js';
 
 // Everyone shares one allowance at Scryfall, so nobody may use it all.
@@ -87,6 +88,7 @@ export default {
     attachmentRoutes(app, context);
   },
   jobs: {
+    recheckDecks,
     refreshDeckCards: (_payload, context) =>
       refreshDeckCards(context.db, createScryfall(context)),
   },

@@ -6,6 +6,7 @@ import {
 import {sql} from '../platform/database.js';
 import {conflict, invalid, notFound} from '../platform/errors.js';
 import {lockAccount} from '../users/accounts.js';
+import {saveSummary} from './summaries.js';
 
 /** Sets how many of each listed card a board holds. Other cards stay as they are. */
 async function setQuantities(tx, deckId, entries = []) {
@@ -46,6 +47,7 @@ export async function createDeck(tx, userId, {name, format, cards}) {
       `You can keep ${DECKS_PER_USER} decks. Delete one to make room.`,
     );
   await setQuantities(tx, deck.id, cards);
+  await saveSummary(tx, deck.id);
   return deck.id;
 }
 
@@ -56,6 +58,7 @@ export async function updateDeck(tx, deckId, userId, {name, format, cards}) {
     WHERE id = ${deckId} AND user_id = ${userId}`);
   if (!isMine) throw notFound('deck');
   await setQuantities(tx, deckId, cards);
+  await saveSummary(tx, deckId);
 }
 
 export async function deleteDeck(db, deckId, userId) {

@@ -8,7 +8,7 @@ import {person} from '../users/people.js';
 
 const CARD_COLUMNS =
   raw(`e.id, e.title, e.game_system AS "gameSystem", e.format, e.visibility, e.status,
-  e.starts_at AS "startsAt", e.ends_at AS "endsAt", e.timezone, e.local_start AS "localStart", e.local_end AS "localEnd", e.difficulty,
+  e.timezone, e.local_start AS "localStart", e.local_end AS "localEnd", e.difficulty,
   e.player_limit AS "playerLimit", e.going_count AS "goingCount", e.waitlist_count AS "waitlistCount", e.host_id AS "hostId", e.group_id AS "groupId",
   e.town, e.lat, e.lon`);
 
@@ -16,8 +16,11 @@ const CARD_COLUMNS =
  * SQL that reads events, as `e`, with how one user stands to each. Follow it
  * with a WHERE clause.
  */
-export const selectEvents = (userId, {extraColumns = raw('')} = {}) => sql`
-  SELECT ${CARD_COLUMNS}, ${person('host')} AS host,
+export const selectEvents = (
+  userId,
+  {times = raw('e.starts_at, e.ends_at'), extraColumns = raw('')} = {},
+) => sql`
+  SELECT ${CARD_COLUMNS}, ${times}, ${person('host')} AS host,
     l.kind AS "placeKind", l.label, l.address, l.lat AS "exactLat", l.lon AS "exactLon",
     coalesce(e.host_id = ${userId}, false) AS "isHost",
     coalesce(member.status = 'active', false) AS "isMember",

@@ -11,6 +11,12 @@ const LATEST_FIRST = {
   beyond: raw('<'),
 };
 
+const asIsoText = column =>
+  `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+const TIMES_AS_TEXT = raw(
+  `${asIsoText('e.starts_at')} AS "startsAt", ${asIsoText('e.ends_at')} AS "endsAt"`,
+);
+
 /** A page of cards for the events whose ids a query chooses. */
 export async function pageOfCards(
   db,
@@ -19,10 +25,10 @@ export async function pageOfCards(
   {order = SOONEST_FIRST.order, present = presentCard},
 ) {
   const events = await db.manyAsJson(sql`
-    ${selectEvents(userId)}
+    ${selectEvents(userId, {times: TIMES_AS_TEXT})}
     WHERE e.id = ANY(ARRAY(${ids})) AND ${isVisibleWithoutLink(userId)} ORDER BY ${order}`);
   return toPage(events, {
-    cursorOf: event => [new Date(event.startsAt), event.id],
+    cursorOf: event => [event.startsAt, event.id],
     present,
   });
 }

@@ -191,6 +191,8 @@ test('a new ban reaches decks and cached searches, 75 cards to a call', async ()
   );
   const deck = await ada.get(`/api/decks/${id}`);
   assert.equal(deck.cards[0].flag.code, 'banned');
+  const {items} = await ada.get('/api/decks');
+  assert.equal(items.find(listed => listed.id === id).problemCount, 2);
   assert.equal((await findCard(ada, 'elf')).legalities.commander, 'banned');
   // The printing that Scryfall no longer has stays, and the deck owns up to its age.
   assert.deepEqual(
