@@ -5,6 +5,7 @@ import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
 import TextField from '../../components/TextField';
 import {useServices} from '../../context/ServicesContext';
+import {useServerAction} from '../../hooks/useServerAction';
 import {useServerForm} from '../../hooks/useServerForm';
 import {lookUpBarcode} from '../../services/collection';
 import Viewfinder from './Viewfinder';
@@ -16,20 +17,24 @@ import Viewfinder from './Viewfinder';
 export default function ReadBarcode({lastAdded, onLookedUp}) {
   const {haptics} = useServices();
   const lastScanned = useRef(lastAdded);
+  const onSuccess = match => onLookedUp(match);
+  const scan = useServerAction(lookUpBarcode, {onSuccess});
   const form = useServerForm({
     schema: barcodeSchema,
     initialValues: {barcode: ''},
     send: ({barcode}) => lookUpBarcode(readBarcode(barcode)),
-    onSuccess: match => onLookedUp(match),
+    onSuccess,
   });
+  const isBusy = scan.isPending || form.isSaving;
 
-  async function onScan(scanned) {
+  function onScan(scanned) {
     const barcode = readBarcode(scanned);
-    if (!barcode || barcode === lastScanned.current || form.isSaving) return;
+    if (!barcode || barcode === lastScanned.current || isBusy) return;
     lastScanned.current = barcode;
     haptics.success();
-    await form.setFieldValue('barcode', scanned);
-    form.submit();
+    // Left in the field, where "Look up" can try it again.
+    form.setFieldValue('barcode', scanned);
+    scan.run(barcode);
   }
 
   return (
@@ -48,7 +53,7 @@ export default function ReadBarcode({lastAdded, onLookedUp}) {
           <Button
             needsServer
             title="Look up"
-            busy={form.isSaving}
+            busy={isBusy}
             onPress={form.submit}
           />
         </>
