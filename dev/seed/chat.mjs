@@ -4,13 +4,17 @@ import {dayFromNow} from '../samples.mjs';
 
 const PLAN_TITLE = 'Two-table night';
 const GAME_IDS = [266192, 230802, 13];
-const ANSWERS = ['yes', 'yes', 'maybe', 'no', 'yes'];
+const ANSWERS_BY_DATE = [
+  ['yes', 'maybe', 'no'],
+  ['yes', 'yes', 'maybe'],
+  ['maybe', 'no', 'yes'],
+];
 
 const TALK = {
   group: [
     'Great night last week. I still think that last trade was a robbery.',
     'It was a fair price for sheep.',
-    'I opened a plan for the next one. Vote when you get a minute!',
+    'Basil opened a plan for the next one. Vote when you get a minute!',
   ],
   planning: [
     'We have enough people for two tables this time.',
@@ -43,7 +47,7 @@ async function addPlan(db, groupId, members) {
   const path = `/api/plans/${plan.id}`;
   for (const [i, date] of plan.dates.entries()) {
     for (const [j, member] of members.entries()) {
-      const value = ANSWERS[(2 * i + j) % ANSWERS.length];
+      const value = ANSWERS_BY_DATE[i][j % ANSWERS_BY_DATE[i].length];
       await member.put(`${path}/dates/${date.id}/vote`, {value});
     }
   }

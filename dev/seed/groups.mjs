@@ -68,9 +68,10 @@ async function seedGroup(
 
 export async function seedGroups({db, people}) {
   for (const group of SEED_GROUPS) {
-    const exists = await db.one(
-      sql`SELECT id FROM groups WHERE name = ${group.name}`,
-    );
+    // Either is enough, since a developer may have renamed it or handed it over.
+    const exists = await db.one(sql`
+      SELECT id FROM groups
+      WHERE name = ${group.name} OR owner_id = ${people[group.owner].id}`);
     if (!exists) await seedGroup(people, group);
   }
 }
