@@ -55,7 +55,7 @@ test('the grid shows each best medal and the way to the next, offline too', asyn
   await phone.review('badges-grid');
 
   await phone.goOffline();
-  await phone.button('See all badges').click();
+  await phone.button('All badges').click();
   await expect(phone.text('23 of 50 for Platinum')).toBeVisible();
   await phone.review('badges-all');
 });

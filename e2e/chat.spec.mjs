@@ -65,7 +65,8 @@ test('two people talk, and one reports the other', async ({
   await expect(bubble(adas, '🎲')).toBeInViewport();
   await adas
     .field('Message')
-    .fill('Lovely. Come round at seven, and ring the upper bell.');
+    .fill('Lovely.\nCome round at seven,\nand ring the upper bell.\nTwice.');
+  await expect(bubble(adas, '🎲')).toBeInViewport({ratio: 1});
   await adas.review('chat');
 
   await bubble(adas, '🎲').click();

@@ -18,11 +18,13 @@ test('acceptance check 8: a banned card in a Commander deck is flagged as not le
   await expect(phone.heading('No decks yet')).toBeVisible();
   await phone.review('decks-empty');
   await phone.button('New deck').click();
-  await phone.button('Create deck').click();
+  await phone.button('Save').click();
   await expect(phone.text('Deck name is required.')).toBeVisible();
   await phone.review('deck-new');
   await phone.field('Deck name').fill('Graveyard shift');
-  await phone.button('Create deck').click();
+  await phone.button('Back').click();
+  await phone.button('Keep editing').click();
+  await phone.button('Save').click();
   await expect(phone.heading('No cards yet')).toBeVisible();
 
   await phone.button('Add cards').click();
@@ -73,12 +75,10 @@ test('quantities, the sideboard and the format change what is flagged', async ({
   );
   await expect(phone.heading('Sideboard (1)')).toBeVisible();
 
+  await phone.button('Deck options').click();
   await phone.button('Edit deck').click();
   await phone.radio('Standard').click();
-  await phone
-    .getByRole('dialog', {name: 'Edit deck'})
-    .getByRole('button', {name: 'Save'})
-    .click();
+  await phone.button('Save').click();
   await expect(row(phone, 'Lightning Bolt').first()).toContainText(
     'Not legal in Standard',
   );
@@ -86,7 +86,7 @@ test('quantities, the sideboard and the format change what is flagged', async ({
   await phone.button('Remove').click();
   await expect(phone.heading('Main board (56)')).toBeVisible();
 
-  await phone.button('Edit deck').click();
+  await phone.button('Deck options').click();
   await phone.button('Delete deck').click();
   await phone.button('Delete').click();
   await expect(phone.heading('No decks yet')).toBeVisible();

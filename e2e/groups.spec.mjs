@@ -16,13 +16,13 @@ test('a new account creates, edits and deletes a group', async ({
 
   await phone.button('Create group').click();
   await phone.field('Name').fill('Us');
-  await phone.button('Save group').click();
+  await phone.button('Save').click();
   await expect(phone.text('Name must be 3 to 50 characters.')).toBeVisible();
   await phone.review('group-editor');
   await phone.button('Back').click();
   await phone.button('Keep editing').click();
   await phone.field('Name').fill('Attic Gamers');
-  await phone.button('Save group').click();
+  await phone.button('Save').click();
   await expect(phone.heading('Attic Gamers')).toBeVisible();
   await phone.review('group-new');
 
@@ -30,8 +30,8 @@ test('a new account creates, edits and deletes a group', async ({
   await phone.review('group-options');
   await phone.button('Edit group').click();
   await phone.field('Description').fill('Up the ladder, mind your head.');
-  await phone.button('Save group').click();
-  await expect(phone.button('Save group')).toBeHidden();
+  await phone.button('Save').click();
+  await expect(phone.button('Save')).toBeHidden();
   await expect(phone.text('Up the ladder, mind your head.')).toBeVisible();
 
   await phone.button('Group options').click();
@@ -49,7 +49,7 @@ test("acceptance check 5: a Free owner's second group opens the upgrade screen",
   const phone = await openGroupsTab(openPhone, ada);
   await phone.button('New group').click();
   await phone.field('Name').fill('One Too Many');
-  await phone.button('Save group').click();
+  await phone.button('Save').click();
 
   await expect(phone.heading('Plans')).toBeVisible();
   await expect(
@@ -227,5 +227,51 @@ test('offline, a group stays readable and its edits are disabled', async ({
   await phone.button('Group options').click();
   await expect(phone.button('Delete group')).toBeDisabled();
   await phone.button('Edit group').click();
-  await expect(phone.button('Save group')).toBeDisabled();
+  await expect(phone.button('Save')).toBeDisabled();
+});
+
+test('leaving during a slow save keeps the tabs, and the group still arrives', async ({
+  signUp,
+  openPhone,
+}) => {
+  const phone = await openGroupsTab(openPhone, await signUp('Ada Byron'));
+  let answer;
+  const held = new Promise(resolve => (answer = resolve));
+  await phone.route('**/api/groups', route =>
+    held.then(() => route.fallback()),
+  );
+  await phone.button('Create group').click();
+  await phone.field('Name').fill('Attic Gamers');
+  await phone.button('Save').click();
+  await expect(phone.button('Save')).toBeDisabled();
+  await phone.button('Back').click();
+
+  const listed = phone.waitForResponse('**/api/me/groups');
+  answer();
+  await listed;
+  await expect(phone.text('Attic Gamers')).toBeVisible();
+  await expect(phone.tab('Groups')).toBeVisible();
+});
+
+test('a card that fails to load says so in place, and can be tried again', async ({
+  signUp,
+  openPhone,
+}) => {
+  const ada = await signUp('Ada Byron');
+  const group = await formGroup(ada);
+  const phone = await openGroupsTab(openPhone, ada);
+  const events = `**${group.path}/events`;
+  await phone.route(events, route =>
+    route.fulfill({
+      status: 503,
+      json: {error: {message: 'The server is busy.'}},
+    }),
+  );
+  await phone.text(group.name).click();
+  await expect(phone.text('The server is busy.')).toBeVisible();
+  await phone.review('group-card-failed');
+
+  await phone.unroute(events);
+  await phone.button('Try again').click();
+  await expect(phone.text('Nothing on the calendar yet.')).toBeVisible();
 });

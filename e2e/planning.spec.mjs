@@ -169,15 +169,18 @@ test('the creator renames a plan, removes its dates and cancels it', async ({
 }) => {
   const {ada, group} = await startPlan(signUp, {dates: [EARLIER]});
   const phone = await openPlan(openPhone, ada, group);
+  await phone.button('Plan options').click();
   await phone.button('Edit plan').click();
   await phone.field('Title').fill('Summer night');
-  await phone.button('Save plan').click();
+  await phone.button('Save').click();
   await expect(phone.heading('Summer night')).toBeVisible();
 
   await phone.goOffline();
   await expect(phone.radio('Yes')).toBeDisabled();
   await expect(phone.button('Finalize')).toBeDisabled();
   await phone.review('plan-offline');
+  // The socket stays down: one's own edits must show without it.
+  await phone.routeWebSocket(/socket\.io/, socket => socket.close());
   await phone.goOnline();
 
   await rowsOf(phone, 'Dates')
@@ -186,6 +189,7 @@ test('the creator renames a plan, removes its dates and cancels it', async ({
   await phone.button('Remove').click();
   await expect(phone.button('Add a date to finalize')).toBeDisabled();
   await phone.review('plan-empty');
+  await phone.button('Plan options').click();
   await phone.button('Cancel plan').click();
   await phone.button('Yes, cancel it').click();
   await expect(phone.text('This plan ended without an event.')).toBeVisible();

@@ -1,4 +1,5 @@
 import {quarters} from '../server/test/photos/pictures.js';
+import {signOut} from './support/signIn.mjs';
 import {expect, test} from './support/test.mjs';
 
 async function openSettings(phone) {
@@ -35,6 +36,9 @@ test('a new name shows on the profile, and leaving unsaved asks first', async ({
   await phone.button('Sign out').scrollIntoViewIfNeeded();
   await phone.review('profile-long-name');
   await phone.button('Sign out').click();
+  await phone.review('profile-sign-out');
+  await phone.button('Stay').click();
+  await signOut(phone);
   await expect(phone.button('Sign in')).toBeVisible();
 });
 
@@ -73,6 +77,7 @@ test('switches save in the order tapped, go back on a failure and rest offline',
   const ada = await signUp('Ada Quill');
   const phone = await openPhone({person: ada});
   await openSettings(phone);
+  await expect(phone.text('Hidden from players')).toBeVisible();
   await phone.toggle('Public collection').click();
   await phone.review('profile-settings');
   await phone.button('Notifications').click();
@@ -149,7 +154,7 @@ test('deleting an account lists what happens, then signs out every phone', async
   await phone.button('Delete my account').click();
   await phone.button('Delete').click();
 
-  await expect(phone.text('Your account has been deleted.')).toBeVisible();
+  await expect(phone.text('Account deleted')).toBeVisible();
   await expect(phone.button('Sign in')).toBeVisible();
   await expect(tablet.button('Sign in')).toBeVisible();
   expect((await ada.send('GET', '/api/me')).status).toBe(401);

@@ -20,7 +20,7 @@ test('an admin sets up a weekly night, changes it and stops it', async ({
   const phone = await openGroup(openPhone, ada, group);
 
   await phone.button('Add a recurring night').click();
-  await phone.button('Save recurring night').click();
+  await phone.button('Save').click();
   await expect(phone.text('Choose where to play.')).toBeVisible();
   await expect(phone.text('Check the marked fields above.')).toBeInViewport();
   await phone.review('recurrence-errors');
@@ -34,7 +34,7 @@ test('an admin sets up a weekly night, changes it and stops it', async ({
   await expect(phone.text('The next day')).toBeVisible();
   await phone.radio('Private').scrollIntoViewIfNeeded();
   await phone.review('recurrence-editor-end');
-  await phone.button('Save recurring night').click();
+  await phone.button('Save').click();
 
   await expect(phone.text(`Every ${WEEKDAYS[weekday]}, 19:00`)).toBeVisible();
   await phone.review('group-events');
@@ -47,7 +47,7 @@ test('an admin sets up a weekly night, changes it and stops it', async ({
   await phone.button('Edit recurring night').click();
   await expect(pickerField(phone, 'Ends')).toHaveText('00:30');
   await pickTime(phone, 'Starts', '18:00');
-  await phone.button('Save recurring night').click();
+  await phone.button('Save').click();
   await expect(phone.text(`Every ${WEEKDAYS[weekday]}, 18:00`)).toBeVisible();
   const made = await nights();
   expect(made.map(night => night.localEnd.slice(11))).toEqual(

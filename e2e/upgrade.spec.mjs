@@ -1,6 +1,6 @@
 import {formGroup} from '../server/test/groups/support.js';
 import {openGroup} from './support/groups.mjs';
-import {signInThroughScreens} from './support/signIn.mjs';
+import {signInThroughScreens, signOut} from './support/signIn.mjs';
 import {expect, test} from './support/test.mjs';
 
 test('a limit opens Plans with its reason, and buying lets the user carry on', async ({
@@ -11,7 +11,7 @@ test('a limit opens Plans with its reason, and buying lets the user carry on', a
   const phone = await openGroup(openPhone, ada, await formGroup(ada));
   await phone.button('Chat').click();
   await expect(phone.text('Group chat needs the Basic plan.')).toBeVisible();
-  await phone.button('Get Basic').waitFor();
+  await expect(phone.button('Get Basic')).toBeInViewport();
   await phone.review('upgrade-reason');
 
   await phone.goOffline();
@@ -38,7 +38,7 @@ test("a second account on the phone cannot restore the first one's purchase", as
   await phone.button('Get Pro').click();
   await expect(phone.text("You're on Pro")).toBeVisible();
   await phone.button('Back').click();
-  await phone.button('Sign out').click();
+  await signOut(phone);
 
   await signInThroughScreens(phone, {newName: 'Ben Stone'});
   await phone.tab('Profile').click();

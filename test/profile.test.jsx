@@ -31,7 +31,7 @@ test('tool uses saved on the phone reach the profile as a badge', async () => {
   await screen.findByLabelText(/^Toolbox badge: Bronze. 2 of 5/);
   expect(await AsyncStorage.getItem('local:toolUse')).not.toContain('spin');
 
-  await press('See all badges');
+  await press('All badges');
   await expectText('Host events. Each counts when it ends.');
 });
 

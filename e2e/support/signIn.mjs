@@ -13,6 +13,15 @@ export async function askForCode(
   return latestCode(process.env.E2E_SERVER_URL, email);
 }
 
+/** From the Profile tab. */
+export async function signOut(phone) {
+  await phone.button('Sign out').click();
+  await phone
+    .getByRole('dialog', {name: 'Sign out?'})
+    .getByRole('button', {name: 'Sign out'})
+    .click();
+}
+
 /** Signs in through the screens, and names the account when it is new. */
 export async function signInThroughScreens(phone, {email, newName}) {
   await phone.field('Sign-in code').fill(await askForCode(phone, email));

@@ -1,5 +1,7 @@
 import {api} from './api';
 
+export const ALL_DECKS = ['deck'];
+
 export const myDecksQuery = {
   queryKey: ['deck', 'mine'],
   fetchPage: cursor => api.get('/decks', {cursor}),

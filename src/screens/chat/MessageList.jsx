@@ -9,6 +9,7 @@ import {spacing, tones} from '../../theme';
 import {MyMessage, TheirMessage, UnsentMessage} from './Bubbles';
 import MessageMenu from './MessageMenu';
 import {toTimeline} from './timeline';
+import {useStayAtEnd} from './useStayAtEnd';
 
 const FOLLOW_NEWEST = {
   startRenderingFromBottom: true,
@@ -19,6 +20,7 @@ const FOLLOW_NEWEST = {
 export default function MessageList({history, messages, outbox, ref}) {
   const {userId} = useSession();
   const [menu, setMenu] = useState(null);
+  const {onScroll, onLayout} = useStayAtEnd(ref);
   const {unsent} = outbox;
   const rows = useMemo(
     () => toTimeline({messages, unsent, userId}),
@@ -43,7 +45,7 @@ export default function MessageList({history, messages, outbox, ref}) {
   }
 
   return (
-    <Column fill role="log" aria-label="Messages">
+    <Column fill role="log" aria-label="Messages" onLayout={onLayout}>
       <FlashList
         ref={ref}
         data={rows}
@@ -51,6 +53,7 @@ export default function MessageList({history, messages, outbox, ref}) {
         keyExtractor={row => row.key}
         getItemType={row => row.type}
         maintainVisibleContentPosition={FOLLOW_NEWEST}
+        onScroll={onScroll}
         onStartReached={loadEarlier}
         ListHeaderComponent={
           history.hasNextPage ? (

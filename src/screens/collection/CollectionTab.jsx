@@ -24,7 +24,7 @@ export default function CollectionTab({navigation}) {
         icon={RectangleStackIcon}
         title="Your shelf is empty"
         message="Add the games you own, to suggest them for a night or draw one at random.">
-        <Button needsServer title="Add a game" onPress={add} />
+        <Button needsServer icon={PlusIcon} title="Add a game" onPress={add} />
       </EmptyState>
       <CollectionTools />
     </Column>
@@ -32,6 +32,7 @@ export default function CollectionTab({navigation}) {
 
   return (
     <TabScreen
+      title="Collection"
       left={
         <IconButton
           needsServer

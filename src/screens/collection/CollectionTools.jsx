@@ -7,10 +7,9 @@ import Card from '../../components/Card';
 import Column from '../../components/Column';
 import {GAME_SYSTEM_ICONS} from '../../components/Glyphs';
 import Row from '../../components/Row';
-import SwitchRow from '../../components/SwitchRow';
 import Text from '../../components/Text';
-import {useAccountSetting} from '../../hooks/useAccountSetting';
 import {colors, radii, spacing} from '../../theme';
+import PublicCollectionSwitch from './PublicCollectionSwitch';
 
 const TOOLS = [
   {screen: 'AddGame', icon: PlusIcon, text: 'Add', needsServer: true},
@@ -31,7 +30,6 @@ const TOOLS = [
 
 export default function CollectionTools() {
   const navigation = useNavigation();
-  const [isPublic, setPublic] = useAccountSetting('collectionPublic');
   return (
     <Column gap="sm">
       <Row>
@@ -49,13 +47,7 @@ export default function CollectionTools() {
           </Card>
         ))}
       </Row>
-      <SwitchRow
-        needsServer
-        title="Public collection"
-        subtitle={isPublic ? 'Other players can see it' : 'Hidden from players'}
-        value={isPublic}
-        onChange={setPublic}
-      />
+      <PublicCollectionSwitch />
     </Column>
   );
 }

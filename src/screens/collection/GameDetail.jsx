@@ -9,21 +9,23 @@ import ScrollBody from '../../components/ScrollBody';
 import Skeleton from '../../components/Skeleton';
 import {showToast} from '../../components/Toast';
 import {useConfirm} from '../../context/ConfirmContext';
+import {useExit} from '../../hooks/useExit';
 import {gameQuery} from '../../services/games';
 import GameCard from './GameCard';
 import {useAddGame, useOwnedGame, useRemoveGame} from './useOwnership';
 
-export default function GameDetail({route, navigation}) {
+export default function GameDetail({route}) {
   const id = Number(route.params.id);
   const owned = useOwnedGame(id);
   const query = useQuery({...gameQuery(id), initialData: owned});
   const game = owned ?? query.data;
   const confirm = useConfirm();
+  const exit = useExit();
   const add = useAddGame({onSuccess: () => showToast(`${game.name} added`)});
   const remove = useRemoveGame({
     onSuccess() {
       showToast(`${game.name} removed`);
-      if (navigation.isFocused()) navigation.goBack();
+      exit.back();
     },
   });
 

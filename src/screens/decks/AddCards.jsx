@@ -15,14 +15,36 @@ import SegmentedTabs from '../../components/SegmentedTabs';
 import {useDebounced} from '../../hooks/useDebounced';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {useServerAction} from '../../hooks/useServerAction';
-import {cardSearchQuery, deckQuery, updateDeck} from '../../services/decks';
+import {useSheets} from '../../hooks/useSheets';
+import {
+  ALL_DECKS,
+  cardSearchQuery,
+  deckQuery,
+  updateDeck,
+} from '../../services/decks';
 import CardRow from './CardRow';
-import CardSheet, {useCardSheet} from './CardSheet';
+import CardSheet from './CardSheet';
 import {copiesIn, quantityOn} from './copies';
 
 const SHORTEST_SEARCH = 2;
 // Everyone shares Scryfall's two searches a second, so this waits for a real pause.
 const TYPING_PAUSE_MS = 450;
+
+function AddCopy({deck, board, card}) {
+  const add = useServerAction(entry => updateDeck(deck.id, {cards: [entry]}), {
+    refreshes: [ALL_DECKS],
+  });
+  const qty = quantityOn(deck, board, card) + 1;
+  return (
+    <IconButton
+      needsServer
+      icon={PlusIcon}
+      label={`Add ${card.name}`}
+      disabled={add.isPending}
+      onPress={() => add.run({cardId: card.cardId, board, qty})}
+    />
+  );
+}
 
 export default function AddCards({route}) {
   const deck = useQuery(deckQuery(route.params.id)).data;
@@ -34,11 +56,7 @@ export default function AddCards({route}) {
     ...cardSearchQuery(search),
     enabled: isSearching,
   });
-  const cardSheet = useCardSheet();
-  const addition = useServerAction(
-    entry => updateDeck(deck.id, {cards: [entry]}),
-    {refreshes: [['deck']]},
-  );
+  const sheets = useSheets();
 
   function renderCard(card) {
     const copies = copiesIn(deck, card);
@@ -47,24 +65,9 @@ export default function AddCards({route}) {
         card={card}
         qty={quantityOn(deck, board, card)}
         flag={flagCard(card, deck.format, copies)}
-        onPress={() => cardSheet.open(card)}
-        action={
-          <IconButton
-            needsServer
-            icon={PlusIcon}
-            label={`Add ${card.name}`}
-            disabled={
-              addition.isPending && addition.input.cardId === card.cardId
-            }
-            onPress={() =>
-              addition.run({
-                cardId: card.cardId,
-                board,
-                qty: quantityOn(deck, board, card) + 1,
-              })
-            }
-          />
-        }
+        onPress={() => sheets.open('card', card)}
+        // Keyed, so that a recycled row does not inherit a save under way.
+        action={<AddCopy key={card.cardId} {...{deck, board, card}} />}
       />
     );
   }
@@ -112,7 +115,9 @@ export default function AddCards({route}) {
           />
         </ScrollBody>
       )}
-      {deck && <CardSheet deck={deck} board={board} {...cardSheet.props} />}
+      {deck && (
+        <CardSheet deck={deck} board={board} {...sheets.propsOf('card')} />
+      )}
     </Screen>
   );
 }

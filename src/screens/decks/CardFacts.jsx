@@ -1,4 +1,5 @@
 import Text from '../../components/Text';
+import {joinFacts} from '../../utils/wording';
 
 // {2}{G}{G} reads as 2GG. A symbol of several parts keeps its brackets: 1(W/U).
 const plainCost = cost =>
@@ -10,7 +11,7 @@ export default function CardFacts({card, flag}) {
   return (
     <>
       <Text variant="small" tone="quiet">
-        {[card.typeLine, cost].filter(Boolean).join(' · ')}
+        {joinFacts(card.typeLine, cost)}
       </Text>
       {flag && (
         <Text variant="label" tone={flag.isProblem ? 'error' : 'warning'}>

@@ -1,5 +1,4 @@
 import {flagCard} from '@tablemoot/rules/deckCheck';
-import {useState} from 'react';
 import {Image, StyleSheet} from 'react-native';
 import Card from '../../components/Card';
 import Sheet from '../../components/Sheet';
@@ -8,19 +7,13 @@ import CardFacts from './CardFacts';
 import {copiesIn} from './copies';
 import QuantityForm from './QuantityForm';
 
-/** The card outlasts closing, so that the sheet slides away with it still showing. */
-export function useCardSheet() {
-  const [shown, setShown] = useState({card: null, visible: false});
-  return {
-    open: card => setShown({card, visible: true}),
-    props: {
-      ...shown,
-      onClose: () => setShown(({card}) => ({card, visible: false})),
-    },
-  };
-}
-
-export default function CardSheet({deck, card, board, visible, onClose}) {
+export default function CardSheet({
+  deck,
+  subject: card,
+  board,
+  visible,
+  onClose,
+}) {
   if (!card) return null;
   return (
     <Sheet title={card.name} visible={visible} onClose={onClose}>

@@ -1,20 +1,18 @@
 import {BOARDS} from '@tablemoot/rules/decks';
 import {useQuery} from '@tanstack/react-query';
-import {useState} from 'react';
-import PencilSquareIcon from 'react-native-heroicons/outline/PencilSquareIcon';
 import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import {GAME_SYSTEM_ICONS} from '../../components/Glyphs';
-import IconButton from '../../components/IconButton';
 import ListHeading from '../../components/ListHeading';
 import QueryList from '../../components/QueryList';
 import Screen from '../../components/Screen';
+import {useSheets} from '../../hooks/useSheets';
 import {deckQuery} from '../../services/decks';
 import CardRow from './CardRow';
-import CardSheet, {useCardSheet} from './CardSheet';
+import CardSheet from './CardSheet';
+import DeckMenu from './DeckMenu';
 import DeckReport from './DeckReport';
-import EditDeckSheet from './EditDeckSheet';
 
 const withBoardHeadings = deck =>
   Object.entries(BOARDS).flatMap(([board, {label}]) => {
@@ -27,8 +25,7 @@ export default function Deck({navigation, route}) {
   const {id} = route.params;
   const query = useQuery(deckQuery(id));
   const deck = query.data;
-  const cardSheet = useCardSheet();
-  const [isEditing, setEditing] = useState(false);
+  const sheets = useSheets();
 
   const renderRow = row =>
     row.heading ? (
@@ -38,23 +35,14 @@ export default function Deck({navigation, route}) {
         card={row}
         qty={row.qty}
         flag={row.flag}
-        onPress={() => cardSheet.open(row)}
+        onPress={() => sheets.open('card', row)}
       />
     );
 
   return (
     <Screen
       title={deck?.name ?? 'Deck'}
-      right={
-        deck?.isMine && (
-          <IconButton
-            needsServer
-            icon={PencilSquareIcon}
-            label="Edit deck"
-            onPress={() => setEditing(true)}
-          />
-        )
-      }
+      right={deck?.isMine && <DeckMenu deck={deck} />}
       footer={
         deck?.isMine && (
           <Button
@@ -80,16 +68,7 @@ export default function Deck({navigation, route}) {
           />
         }
       />
-      {deck && (
-        <>
-          <CardSheet deck={deck} {...cardSheet.props} />
-          <EditDeckSheet
-            deck={deck}
-            visible={isEditing}
-            onClose={() => setEditing(false)}
-          />
-        </>
-      )}
+      {deck && <CardSheet deck={deck} {...sheets.propsOf('card')} />}
     </Screen>
   );
 }

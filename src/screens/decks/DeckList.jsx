@@ -1,13 +1,11 @@
-import Button from '../../components/Button';
-import QueryFallback from '../../components/QueryFallback';
-import Skeleton from '../../components/Skeleton';
+import CardFallback from '../../components/CardFallback';
+import ShowMore from '../../components/ShowMore';
 import Text from '../../components/Text';
 import DeckRow from './DeckRow';
 
 /** A paged query's decks, inside a card or a sheet. */
 export default function DeckList({query, whenEmpty, onChoose, ...row}) {
-  if (!query.data)
-    return <QueryFallback query={query} skeleton={<Skeleton count={1} />} />;
+  if (!query.data) return <CardFallback query={query} />;
   return (
     <>
       {query.data.length === 0 && (
@@ -23,15 +21,7 @@ export default function DeckList({query, whenEmpty, onChoose, ...row}) {
           {...row}
         />
       ))}
-      {query.hasNextPage && (
-        <Button
-          needsServer
-          variant="secondary"
-          title="More decks"
-          busy={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      <ShowMore query={query} title="More decks" />
     </>
   );
 }

@@ -4,6 +4,7 @@ import {GAME_SYSTEM_ICONS} from '../../components/Glyphs';
 import IconDisc from '../../components/IconDisc';
 import ListRow from '../../components/ListRow';
 import {gameSystemColors, tones} from '../../theme';
+import {joinFacts} from '../../utils/wording';
 
 /** A deck's summary. Given an `eventFormat`, it warns of a deck built for another. */
 export default function DeckRow({deck, eventFormat, ...row}) {
@@ -26,7 +27,7 @@ export default function DeckRow({deck, eventFormat, ...row}) {
         )
       }
       title={deck.name}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={joinFacts(...facts)}
       {...row}
     />
   );

@@ -1,24 +1,16 @@
-import {useState} from 'react';
 import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import {GAME_SYSTEM_ICONS} from '../../components/Glyphs';
 import QueryList from '../../components/QueryList';
 import Screen from '../../components/Screen';
-import Sheet from '../../components/Sheet';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
-import {createDeck, myDecksQuery} from '../../services/decks';
-import DeckForm from './DeckForm';
+import {myDecksQuery} from '../../services/decks';
 import DeckRow from './DeckRow';
 
 export default function Decks({navigation}) {
   const query = usePagedQuery(myDecksQuery);
-  const [isCreating, setCreating] = useState(false);
-
-  function open({id}) {
-    setCreating(false);
-    navigation.navigate('Deck', {id});
-  }
+  const open = ({id}) => navigation.navigate('Deck', {id});
 
   return (
     <Screen
@@ -28,7 +20,7 @@ export default function Decks({navigation}) {
           needsServer
           icon={PlusIcon}
           title="New deck"
-          onPress={() => setCreating(true)}
+          onPress={() => navigation.navigate('DeckEditor')}
         />
       }>
       <QueryList
@@ -42,12 +34,6 @@ export default function Decks({navigation}) {
           />
         }
       />
-      <Sheet
-        title="New deck"
-        visible={isCreating}
-        onClose={() => setCreating(false)}>
-        <DeckForm action="Create deck" send={createDeck} onSaved={open} />
-      </Sheet>
     </Screen>
   );
 }

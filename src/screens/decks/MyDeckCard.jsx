@@ -3,11 +3,11 @@ import {useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import QueryFallback from '../../components/QueryFallback';
+import CardFallback from '../../components/CardFallback';
 import Sheet from '../../components/Sheet';
-import Skeleton from '../../components/Skeleton';
 import Text from '../../components/Text';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
+import {useRefreshOnFocus} from '../../hooks/useRefreshOnFocus';
 import {useServerAction} from '../../hooks/useServerAction';
 import {
   attachDeck,
@@ -22,6 +22,7 @@ export default function MyDeckCard({event, onOpen}) {
   const navigation = useNavigation();
   const [isChoosing, setChoosing] = useState(false);
   const attached = useQuery(attachedDeckQuery(event.id));
+  useRefreshOnFocus(attached);
   const myDecks = usePagedQuery({...myDecksQuery, enabled: isChoosing});
   const refreshes = [attachedDeckQuery(event.id).queryKey];
   const attaching = useServerAction(({id}) => attachDeck(event.id, id), {
@@ -38,9 +39,7 @@ export default function MyDeckCard({event, onOpen}) {
 
   return (
     <Card title="Your deck">
-      {deck === undefined && (
-        <QueryFallback query={attached} skeleton={<Skeleton count={1} />} />
-      )}
+      {deck === undefined && <CardFallback query={attached} />}
       {deck === null && (
         <>
           <Text variant="small" tone="quiet">

@@ -5,7 +5,7 @@ import Row from '../../components/Row';
 import StepperField from '../../components/StepperField';
 import {useServerAction} from '../../hooks/useServerAction';
 import {useServerForm} from '../../hooks/useServerForm';
-import {updateDeck} from '../../services/decks';
+import {ALL_DECKS, updateDeck} from '../../services/decks';
 import {quantityOn} from './copies';
 
 const byBoard = valueFor =>
@@ -26,7 +26,7 @@ export default function QuantityForm({deck, card, addsTo = 'main', onSaved}) {
         qty,
       })),
     });
-  const outcome = {refreshes: [['deck']], onSuccess: onSaved};
+  const outcome = {refreshes: [ALL_DECKS], onSuccess: onSaved};
   const form = useServerForm({
     schema,
     initialValues: isInDeck ? held : {...held, [addsTo]: 1},

@@ -1,33 +1,19 @@
 import {useState} from 'react';
 import ChatBubbleLeftRightIcon from 'react-native-heroicons/outline/ChatBubbleLeftRightIcon';
-import LockClosedIcon from 'react-native-heroicons/outline/LockClosedIcon';
 import ShareIcon from 'react-native-heroicons/outline/ShareIcon';
 import Button from '../../components/Button';
 import Row from '../../components/Row';
 import ShareSheet from '../../components/ShareSheet';
-import {usePaidScreen} from '../../hooks/usePaidScreen';
+import {showToast} from '../../components/Toast';
 import {useServerAction} from '../../hooks/useServerAction';
 import {replaceGroupInvite} from '../../services/groups';
-
-function ChatButton({group}) {
-  const {isAllowed, open} = usePaidScreen('groupChat', 'Group chat');
-  return (
-    <Button
-      fill
-      icon={isAllowed ? ChatBubbleLeftRightIcon : LockClosedIcon}
-      title="Chat"
-      variant={isAllowed && group.memberCount > 1 ? 'primary' : 'secondary'}
-      onPress={() =>
-        open('Chat', {kind: 'group', id: group.id, title: group.name})
-      }
-    />
-  );
-}
+import PaidButton from './PaidButton';
 
 function InviteButton({group}) {
   const [isSharing, setSharing] = useState(false);
   const replace = useServerAction(replaceGroupInvite, {
     refreshes: [['group', group.id]],
+    onSuccess: () => showToast('The old link no longer works'),
   });
   return (
     <>
@@ -58,7 +44,16 @@ function InviteButton({group}) {
 export default function GroupActions({group}) {
   return (
     <Row>
-      <ChatButton group={group} />
+      <PaidButton
+        fill
+        perk="groupChat"
+        subject="Group chat"
+        to="Chat"
+        params={{kind: 'group', id: group.id, title: group.name}}
+        variant={group.memberCount > 1 ? 'primary' : 'secondary'}
+        icon={ChatBubbleLeftRightIcon}
+        title="Chat"
+      />
       {group.inviteUrl && <InviteButton group={group} />}
     </Row>
   );

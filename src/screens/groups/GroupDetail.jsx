@@ -38,10 +38,6 @@ function ForVisitors({group}) {
   const isWaiting = group.myStatus === 'pending';
   return (
     <>
-      <GroupCard group={group} />
-      <Card title="Run by">
-        <MemberRow member={{...group.owner, role: 'owner', status: 'active'}} />
-      </Card>
       <Banner
         tone={isWaiting ? 'warning' : 'neutral'}
         text={
@@ -50,6 +46,10 @@ function ForVisitors({group}) {
             : "Members see the group's events, plans and chat."
         }
       />
+      <GroupCard group={group} />
+      <Card title="Run by">
+        <MemberRow member={{...group.owner, role: 'owner', status: 'active'}} />
+      </Card>
     </>
   );
 }

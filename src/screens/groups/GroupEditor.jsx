@@ -1,16 +1,15 @@
 import {groupSchema, JOIN_POLICIES} from '@tablemoot/rules/groups';
-import Button from '../../components/Button';
 import ChoiceField, {optionsOf} from '../../components/ChoiceField';
-import Screen from '../../components/Screen';
-import ScrollBody from '../../components/ScrollBody';
+import FormScreen from '../../components/FormScreen';
 import TextField from '../../components/TextField';
-import {useDiscardGuard} from '../../hooks/useDiscardGuard';
+import {useExit} from '../../hooks/useExit';
 import {useServerForm} from '../../hooks/useServerForm';
 import {ALL_GROUPS, createGroup, updateGroup} from '../../services/groups';
 
 /** Edits `params.group`, or makes a new one. */
-export default function GroupEditor({navigation, route}) {
+export default function GroupEditor({route}) {
   const group = route.params?.group;
+  const exit = useExit();
   const form = useServerForm({
     schema: groupSchema,
     initialValues: {
@@ -21,45 +20,34 @@ export default function GroupEditor({navigation, route}) {
     send: fields =>
       group ? updateGroup(group.id, fields) : createGroup(fields),
     refreshes: [ALL_GROUPS],
-    onSuccess: ({id}) =>
-      group ? navigation.goBack() : navigation.replace('Group', {id}),
+    onSuccess: ({id}) => (group ? exit.back() : exit.to('Group', {id})),
   });
-  useDiscardGuard(form);
 
   return (
-    <Screen
-      surface="navy"
+    <FormScreen
+      form={form}
       title={group ? 'Edit group' : 'New group'}
-      footer={
-        <Button
-          needsServer
-          title="Save group"
-          busy={form.isSaving}
-          onPress={form.submit}
-        />
-      }>
-      <ScrollBody gap="lg">
-        <TextField
-          label="Name"
-          placeholder="Thursday Crew"
-          autoCapitalize="words"
-          autoFocus={!group}
-          {...form.field('name')}
-        />
-        <TextField
-          multiline
-          label="Description"
-          placeholder="What you play, where, and who is welcome"
-          hint="Optional. Search looks here too, so name your town."
-          {...form.field('description')}
-        />
-        <ChoiceField
-          label="Who can join"
-          options={optionsOf(JOIN_POLICIES)}
-          hint={JOIN_POLICIES[form.values.joinPolicy].meaning}
-          {...form.field('joinPolicy')}
-        />
-      </ScrollBody>
-    </Screen>
+      action="Save">
+      <TextField
+        label="Name"
+        placeholder="Thursday Crew"
+        autoCapitalize="words"
+        autoFocus={!group}
+        {...form.field('name')}
+      />
+      <TextField
+        multiline
+        label="Description"
+        placeholder="What you play, where, and who is welcome"
+        hint="Optional. Search looks here too, so name your town."
+        {...form.field('description')}
+      />
+      <ChoiceField
+        label="Who can join"
+        options={optionsOf(JOIN_POLICIES)}
+        hint={JOIN_POLICIES[form.values.joinPolicy].meaning}
+        {...form.field('joinPolicy')}
+      />
+    </FormScreen>
   );
 }

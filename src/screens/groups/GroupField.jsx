@@ -1,10 +1,9 @@
 import {countOf} from '@tablemoot/rules/text';
 import {useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
-import CheckIcon from 'react-native-heroicons/outline/CheckIcon';
 import UserGroupIcon from 'react-native-heroicons/outline/UserGroupIcon';
-import IconDisc from '../../components/IconDisc';
-import ListRow from '../../components/ListRow';
+import Column from '../../components/Column';
+import OptionRow from '../../components/OptionRow';
 import PickerField from '../../components/PickerField';
 import QueryFallback from '../../components/QueryFallback';
 import Sheet from '../../components/Sheet';
@@ -43,25 +42,29 @@ export default function GroupField({value, onChange, error}) {
         onPress={() => setOpen(true)}
         onClear={() => onChange(null)}
       />
-      <Sheet visible={isOpen} onClose={() => setOpen(false)} title="Group">
+      <Sheet
+        surface="navy"
+        visible={isOpen}
+        onClose={() => setOpen(false)}
+        title="Group">
         {!groups && <QueryFallback query={mine} />}
         {groups?.length === 0 && (
           <Text tone="quiet">
             You are not in a group yet. Create or join one from the Groups tab.
           </Text>
         )}
-        {groups?.map(group => (
-          <ListRow
-            key={group.id}
-            leading={<GroupAvatar group={group} />}
-            title={group.name}
-            subtitle={countOf(group.memberCount, 'member')}
-            trailing={
-              group.id === value && <IconDisc icon={CheckIcon} size={28} />
-            }
-            onPress={() => choose(group.id)}
-          />
-        ))}
+        <Column gap="sm" role="radiogroup" aria-label="Group">
+          {groups?.map(group => (
+            <OptionRow
+              key={group.id}
+              leading={<GroupAvatar group={group} />}
+              title={group.name}
+              subtitle={countOf(group.memberCount, 'member')}
+              selected={group.id === value}
+              onPress={() => choose(group.id)}
+            />
+          ))}
+        </Column>
         <ShowMore query={mine} title="More groups" />
       </Sheet>
     </>

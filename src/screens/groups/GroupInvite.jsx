@@ -6,6 +6,7 @@ import QueryFallback from '../../components/QueryFallback';
 import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
 import {showToast} from '../../components/Toast';
+import {useExit} from '../../hooks/useExit';
 import {useOnline} from '../../hooks/useOnline';
 import {useServerAction} from '../../hooks/useServerAction';
 import {ALL_GROUPS, joinByInvite} from '../../services/groups';
@@ -14,11 +15,12 @@ import {ALL_GROUPS, joinByInvite} from '../../services/groups';
 export default function GroupInvite({navigation, route}) {
   const {code} = route.params;
   const isOnline = useOnline();
+  const exit = useExit();
   const {run, error} = useServerAction(() => joinByInvite({inviteCode: code}), {
     refreshes: [ALL_GROUPS],
     onSuccess({groupId, status}) {
       if (status === 'active') showToast("You're in the group");
-      navigation.replace('Group', {id: groupId});
+      exit.to('Group', {id: groupId});
     },
     onError: () => true,
   });

@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {isAdmin} from '@tablemoot/rules/groups';
-import {countOf} from '@tablemoot/rules/text';
 import ArrowRightStartOnRectangleIcon from 'react-native-heroicons/outline/ArrowRightStartOnRectangleIcon';
-import PencilSquareIcon from 'react-native-heroicons/outline/PencilSquareIcon';
+import PencilIcon from 'react-native-heroicons/outline/PencilIcon';
 import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
 import UserGroupIcon from 'react-native-heroicons/outline/UserGroupIcon';
 import MenuButton from '../../components/MenuButton';
 import {showToast} from '../../components/Toast';
 import {useConfirm} from '../../context/ConfirmContext';
+import {useExit} from '../../hooks/useExit';
 import {useServerAction} from '../../hooks/useServerAction';
 import {ALL_GROUPS, deleteGroup, leaveGroup} from '../../services/groups';
 
@@ -15,10 +15,11 @@ export default function GroupMenu({group}) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const isOwner = group.myRole === 'owner';
-  const exit = useServerAction(({send}) => send(group.id), {
+  const exit = useExit();
+  const parting = useServerAction(({send}) => send(group.id), {
     refreshes: [ALL_GROUPS, ['event']],
     onSuccess(_, {done}) {
-      navigation.goBack();
+      exit.back();
       showToast(done);
     },
   });
@@ -41,23 +42,26 @@ export default function GroupMenu({group}) {
       message:
         'You give up your seats at its private events, and any recurring night that you host stops.',
       confirmLabel: 'Leave',
+      cancelLabel: 'Stay',
     });
-    if (isSure) exit.run({send: leaveGroup, done: 'You left the group'});
+    if (isSure) parting.run({send: leaveGroup, done: 'You left the group'});
   }
 
   async function destroy() {
     const isSure = await confirm({
       destructive: true,
       title: `Delete ${group.name}?`,
-      message: `It has ${countOf(group.memberCount, 'member')}. Its chat and plans are deleted and its recurring nights are cancelled. This cannot be undone.`,
+      message:
+        'Its chat and plans are deleted for everyone, and its recurring nights are cancelled. This cannot be undone.',
       confirmLabel: 'Delete',
+      cancelLabel: 'Keep it',
     });
-    if (isSure) exit.run({send: deleteGroup, done: 'Group deleted'});
+    if (isSure) parting.run({send: deleteGroup, done: 'Group deleted'});
   }
 
   const actions = [
     isAdmin(group.myRole) && {
-      icon: PencilSquareIcon,
+      icon: PencilIcon,
       title: 'Edit group',
       onPress: () => navigation.navigate('GroupEditor', {group}),
     },

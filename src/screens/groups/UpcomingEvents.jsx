@@ -2,10 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import CardFallback from '../../components/CardFallback';
 import EventCard from '../../components/EventCard';
 import ListHeading from '../../components/ListHeading';
-import QueryFallback from '../../components/QueryFallback';
-import Skeleton from '../../components/Skeleton';
 import Text from '../../components/Text';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {useRefreshOnFocus} from '../../hooks/useRefreshOnFocus';
@@ -35,7 +34,7 @@ export default function UpcomingEvents({groupId}) {
             Nothing on the calendar yet. Any member can host.
           </Text>
         ) : (
-          <QueryFallback query={query} skeleton={<Skeleton count={1} />} />
+          <CardFallback query={query} />
         )}
         {hostButton}
       </Card>

@@ -5,24 +5,18 @@ import Button from '../../components/Button';
 import DateField from '../../components/DateField';
 import Sheet from '../../components/Sheet';
 import TimeField from '../../components/TimeField';
-import {calendarDay, toDateText} from '../../utils/wallClock';
+import {daysAfter, today} from '../../utils/wallClock';
 
 const USUAL_START = '19:00';
 
-function dayAfter(wallClock) {
-  const day = calendarDay(wallClock);
-  day.setDate(day.getDate() + 1);
-  return toDateText(day);
-}
-
 function DateForm({dates, onAdd}) {
-  const today = toDateText(new Date());
+  const firstDay = today();
   const latest =
     dates
-      .filter(date => date > today)
+      .filter(date => date > firstDay)
       .sort()
-      .at(-1) ?? `${today}T${USUAL_START}`;
-  const [day, setDay] = useState(dayAfter(latest));
+      .at(-1) ?? `${firstDay}T${USUAL_START}`;
+  const [day, setDay] = useState(daysAfter(latest, 1));
   const [time, setTime] = useState(latest.slice(-5));
   const [refused, setRefused] = useState(null);
   const localStart = `${day}T${time}`;
@@ -33,7 +27,7 @@ function DateForm({dates, onAdd}) {
     <>
       <DateField
         label="Day"
-        min={today}
+        min={firstDay}
         value={day}
         onChange={setDay}
         error={refused === localStart && 'The plan already has that date.'}

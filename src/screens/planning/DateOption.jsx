@@ -1,7 +1,6 @@
 import {DATE_VOTES} from '@tablemoot/rules/planning';
 import {countOf} from '@tablemoot/rules/text';
 import {StyleSheet} from 'react-native';
-import CheckIcon from 'react-native-heroicons/outline/CheckIcon';
 import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
 import Chip from '../../components/Chip';
 import IconButton from '../../components/IconButton';
@@ -11,6 +10,7 @@ import Tag from '../../components/Tag';
 import Text from '../../components/Text';
 import {removeDate, voteOnDate} from '../../services/planning';
 import {tones} from '../../theme';
+import {joinFacts} from '../../utils/wording';
 import {canEdit, isOpen} from './standing';
 import {useDateName} from './useDateName';
 import {usePlanAction} from './usePlanAction';
@@ -20,7 +20,7 @@ function describeVotes({votes, score}) {
     .filter(answer => votes[answer] > 0)
     .map(answer => `${votes[answer]} ${answer}`);
   return given.length > 0
-    ? `${countOf(score, 'point')} · ${given.join(', ')}`
+    ? joinFacts(countOf(score, 'point'), given.join(', '))
     : 'No votes';
 }
 
@@ -55,6 +55,7 @@ function VoteChips({plan, date, name}) {
 export default function DateOption({plan, date, rank}) {
   const name = useDateName()(date.localStart);
   const remove = usePlanAction(plan, removeDate);
+  const isChosen = date.id === plan.finalDateOptionId;
   const isLeading = isOpen(plan) && rank === 1 && date.score > 0;
   const askToRemove = () =>
     remove.runAfter(
@@ -73,13 +74,13 @@ export default function DateOption({plan, date, rank}) {
         leading={
           <Tag
             text={`#${rank}`}
-            tone={isLeading ? tones.highlight : tones.neutral}
+            tone={isChosen || isLeading ? tones.highlight : tones.neutral}
           />
         }
         title={name}
-        subtitle={describeVotes(date)}
+        subtitle={joinFacts(isChosen && 'Chosen', describeVotes(date))}
         trailing={
-          canEdit(plan) ? (
+          canEdit(plan) && (
             <IconButton
               plain
               needsServer
@@ -88,10 +89,6 @@ export default function DateOption({plan, date, rank}) {
               disabled={remove.isPending}
               onPress={askToRemove}
             />
-          ) : (
-            date.id === plan.finalDateOptionId && (
-              <Tag icon={CheckIcon} text="Chosen" tone={tones.success} />
-            )
           )
         }
       />

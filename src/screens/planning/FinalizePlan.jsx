@@ -2,31 +2,30 @@ import {PLAYER_LIMIT} from '@tablemoot/rules/events';
 import {finalizeSchema, suggestPlayerLimit} from '@tablemoot/rules/planning';
 import {countOf} from '@tablemoot/rules/text';
 import {useQuery, useQueryClient} from '@tanstack/react-query';
-import Button from '../../components/Button';
 import Column from '../../components/Column';
 import {DifficultyField, GameSystemField} from '../../components/EventChoices';
 import Field from '../../components/Field';
+import FormScreen from '../../components/FormScreen';
 import LocationField from '../../components/LocationField';
+import OptionRow from '../../components/OptionRow';
 import QueryFallback from '../../components/QueryFallback';
 import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
 import StepperField from '../../components/StepperField';
 import TimeField from '../../components/TimeField';
-import {useDiscardGuard} from '../../hooks/useDiscardGuard';
+import {useExit} from '../../hooks/useExit';
 import {useServerForm} from '../../hooks/useServerForm';
 import {finalizePlan, planQuery} from '../../services/planning';
-import OptionRow from './OptionRow';
+import {minutesAfter} from '../../utils/wallClock';
 import {upcomingDates} from './standing';
 import TablesCard from './TablesCard';
 import {useDateName} from './useDateName';
 
 const TITLE = 'Finalize plan';
-const USUAL_HOURS = 3;
+const USUAL_MINUTES = 180;
 
-function usualEnd({localStart}) {
-  const hour = (Number(localStart.slice(-5, -3)) + USUAL_HOURS) % 24;
-  return String(hour).padStart(2, '0') + localStart.slice(-3);
-}
+const startOf = date => date.localStart.slice(-5);
+const usualEnd = date => minutesAfter(startOf(date), USUAL_MINUTES);
 
 function prefill(plan) {
   const [best] = upcomingDates(plan);
@@ -41,7 +40,8 @@ function prefill(plan) {
   };
 }
 
-function FinalizeForm({plan, navigation}) {
+function FinalizeForm({plan}) {
+  const exit = useExit();
   const queryClient = useQueryClient();
   const nameDate = useDateName();
   const {queryKey} = planQuery(plan.id);
@@ -52,13 +52,12 @@ function FinalizeForm({plan, navigation}) {
     refreshes: [queryKey, ['group', plan.group.id], ['event']],
     onSuccess(finalized) {
       queryClient.setQueryData(queryKey, finalized);
-      navigation.goBack();
+      exit.back();
     },
   });
-  useDiscardGuard(form);
   const {values} = form;
   const chosen = plan.dates.find(date => date.id === values.dateOptionId);
-  const endsNextDay = values.endTime < chosen?.localStart.slice(-5);
+  const endsNextDay = chosen && values.endTime < startOf(chosen);
 
   // The end follows the date until it has been set by hand.
   function chooseDate(date) {
@@ -68,61 +67,42 @@ function FinalizeForm({plan, navigation}) {
   }
 
   return (
-    <Screen
-      surface="navy"
-      title={TITLE}
-      footer={
-        <Field
-          error={
-            form.submitCount > 0 &&
-            !form.isValid &&
-            'Check the marked fields above.'
-          }>
-          <Button
-            needsServer
-            title="Create the event"
-            busy={form.isSaving}
-            onPress={form.submit}
-          />
-        </Field>
-      }>
-      <ScrollBody gap="lg">
-        <Field label="Date" error={form.field('dateOptionId').error}>
-          <Column gap="sm" role="radiogroup" aria-label="Date">
-            {upcomingDates(plan).map(date => (
-              <OptionRow
-                key={date.id}
-                title={nameDate(date.localStart)}
-                subtitle={countOf(date.score, 'point')}
-                selected={date === chosen}
-                onPress={() => chooseDate(date)}
-              />
-            ))}
-          </Column>
-        </Field>
-        <LocationField label="Place" {...form.field('location')} />
-        <TimeField
-          label="Ends"
-          hint={endsNextDay && 'On the next day.'}
-          {...form.field('endTime')}
-        />
-        <TablesCard plan={plan} />
-        <StepperField
-          label="Player limit"
-          {...PLAYER_LIMIT}
-          {...form.field('playerLimit')}
-        />
-        <GameSystemField {...form.field('gameSystem')} />
-        <DifficultyField {...form.field('difficulty')} />
-      </ScrollBody>
-    </Screen>
+    <FormScreen form={form} title={TITLE} action="Create the event">
+      <Field label="Date" error={form.field('dateOptionId').error}>
+        <Column gap="sm" role="radiogroup" aria-label="Date">
+          {upcomingDates(plan).map(date => (
+            <OptionRow
+              key={date.id}
+              title={nameDate(date.localStart)}
+              subtitle={countOf(date.score, 'point')}
+              selected={date === chosen}
+              onPress={() => chooseDate(date)}
+            />
+          ))}
+        </Column>
+      </Field>
+      <LocationField label="Place" {...form.field('location')} />
+      <TimeField
+        label="Ends"
+        hint={endsNextDay && 'The next day'}
+        {...form.field('endTime')}
+      />
+      <TablesCard plan={plan} />
+      <StepperField
+        label="Player limit"
+        {...PLAYER_LIMIT}
+        {...form.field('playerLimit')}
+      />
+      <GameSystemField {...form.field('gameSystem')} />
+      <DifficultyField {...form.field('difficulty')} />
+    </FormScreen>
   );
 }
 
-export default function FinalizePlan({navigation, route}) {
+export default function FinalizePlan({route}) {
   const query = useQuery(planQuery(route.params.id));
   return query.data ? (
-    <FinalizeForm plan={query.data} navigation={navigation} />
+    <FinalizeForm plan={query.data} />
   ) : (
     <Screen surface="navy" title={TITLE}>
       <ScrollBody>

@@ -3,23 +3,21 @@ import {isAdmin} from '@tablemoot/rules/groups';
 import {countOf} from '@tablemoot/rules/text';
 import {useQuery} from '@tanstack/react-query';
 import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
-import Button from '../../components/Button';
 import Card from '../../components/Card';
+import CardFallback from '../../components/CardFallback';
 import ListRow from '../../components/ListRow';
-import QueryFallback from '../../components/QueryFallback';
 import ShowMore from '../../components/ShowMore';
-import Skeleton from '../../components/Skeleton';
 import Text from '../../components/Text';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
-import {usePaidScreen} from '../../hooks/usePaidScreen';
 import {groupQuery} from '../../services/groups';
 import {groupPlansQuery} from '../../services/planning';
+import {joinFacts} from '../../utils/wording';
+import PaidButton from '../groups/PaidButton';
 import PlanStatus from './PlanStatus';
 import {useDateName} from './useDateName';
 
 export default function GroupPlans({groupId}) {
   const navigation = useNavigation();
-  const planning = usePaidScreen('planning', 'A planning session');
   const nameDate = useDateName();
   const mayOpen = isAdmin(useQuery(groupQuery(groupId)).data?.myRole);
   const plans = usePagedQuery(groupPlansQuery(groupId));
@@ -27,13 +25,11 @@ export default function GroupPlans({groupId}) {
   const summarize = ({finalStart, dateCount, gameCount}) =>
     finalStart
       ? nameDate(finalStart)
-      : `${countOf(dateCount, 'date')} · ${countOf(gameCount, 'game')}`;
+      : joinFacts(countOf(dateCount, 'date'), countOf(gameCount, 'game'));
 
   return (
     <Card title="Planning">
-      {!plans.data && (
-        <QueryFallback query={plans} skeleton={<Skeleton count={1} />} />
-      )}
+      {!plans.data && <CardFallback query={plans} />}
       {plans.data?.length === 0 && (
         <Text variant="small" tone="quiet">
           {mayOpen
@@ -53,12 +49,13 @@ export default function GroupPlans({groupId}) {
       ))}
       <ShowMore query={plans} title="More plans" />
       {mayOpen && (
-        <Button
-          needsServer
-          variant="secondary"
+        <PaidButton
+          perk="planning"
+          subject="A planning session"
+          to="PlanEditor"
+          params={{groupId}}
           icon={PlusIcon}
           title="Plan a night"
-          onPress={() => planning.open('PlanEditor', {groupId})}
         />
       )}
     </Card>

@@ -2,13 +2,13 @@ import {useState} from 'react';
 import UserIcon from 'react-native-heroicons/outline/UserIcon';
 import Avatar from '../../components/Avatar';
 import Column from '../../components/Column';
+import OptionRow from '../../components/OptionRow';
 import PickerField from '../../components/PickerField';
 import QueryFallback from '../../components/QueryFallback';
 import Sheet from '../../components/Sheet';
 import ShowMore from '../../components/ShowMore';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {membersQuery} from '../../services/groups';
-import OptionRow from './OptionRow';
 
 function Members({groupId, host, onChoose}) {
   const members = usePagedQuery(membersQuery(groupId, 'active'));

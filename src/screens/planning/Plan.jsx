@@ -1,47 +1,25 @@
 import {useQuery} from '@tanstack/react-query';
 import ChatBubbleLeftRightIcon from 'react-native-heroicons/outline/ChatBubbleLeftRightIcon';
-import NoSymbolIcon from 'react-native-heroicons/outline/NoSymbolIcon';
 import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
-import ListRow from '../../components/ListRow';
 import QueryFallback from '../../components/QueryFallback';
 import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
 import {useLiveRecord} from '../../hooks/useLiveRecord';
-import {cancelPlan, planQuery} from '../../services/planning';
+import {planQuery} from '../../services/planning';
 import DatesCard from './DatesCard';
 import GamesCard from './GamesCard';
 import PlanSummary from './PlanSummary';
 import {canEdit, upcomingDates} from './standing';
 import TablesCard from './TablesCard';
-import {usePlanAction} from './usePlanAction';
-
-const CANCEL_QUESTION = {
-  title: 'Cancel this plan?',
-  message: 'Voting ends for good, and the group is told.',
-  confirmLabel: 'Yes, cancel it',
-  cancelLabel: 'Keep it',
-};
 
 function PlanCards({plan}) {
-  const cancel = usePlanAction(plan, cancelPlan);
   return (
     <>
       <PlanSummary plan={plan} />
       <DatesCard plan={plan} />
       <GamesCard plan={plan} />
       <TablesCard plan={plan} />
-      {plan.canCancel && (
-        <ListRow
-          needsServer
-          icon={NoSymbolIcon}
-          tone="error"
-          title="Cancel plan"
-          trailing={null}
-          disabled={cancel.isPending}
-          onPress={() => cancel.runAfter(CANCEL_QUESTION)}
-        />
-      )}
     </>
   );
 }

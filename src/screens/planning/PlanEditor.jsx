@@ -1,16 +1,10 @@
 import {planSchema, TABLE_COUNT} from '@tablemoot/rules/planning';
 import {useQueryClient} from '@tanstack/react-query';
-import XMarkIcon from 'react-native-heroicons/outline/XMarkIcon';
-import Button from '../../components/Button';
-import Field from '../../components/Field';
-import IconButton from '../../components/IconButton';
-import ListRow from '../../components/ListRow';
-import Screen from '../../components/Screen';
-import ScrollBody from '../../components/ScrollBody';
+import FormScreen from '../../components/FormScreen';
 import StepperField from '../../components/StepperField';
 import TextField from '../../components/TextField';
 import {useAccount} from '../../hooks/useAccount';
-import {useDiscardGuard} from '../../hooks/useDiscardGuard';
+import {useExit} from '../../hooks/useExit';
 import {useServerForm} from '../../hooks/useServerForm';
 import {
   groupPlansQuery,
@@ -18,44 +12,15 @@ import {
   planQuery,
   updatePlan,
 } from '../../services/planning';
-import AddDate from './AddDate';
+import DatesField from './DatesField';
 import HostField from './HostField';
-import {useDateName} from './useDateName';
-
-function DatesField({value: dates, onChange, error}) {
-  const nameDate = useDateName();
-  return (
-    <Field
-      label="Dates to vote on"
-      hint="You can add more later, along with games."
-      error={error}>
-      {dates.map(date => (
-        <ListRow
-          key={date}
-          title={nameDate(date)}
-          trailing={
-            <IconButton
-              plain
-              icon={XMarkIcon}
-              label={`Remove ${nameDate(date)}`}
-              onPress={() => onChange(dates.filter(other => other !== date))}
-            />
-          }
-        />
-      ))}
-      <AddDate
-        dates={dates}
-        onAdd={date => onChange([...dates, date].sort())}
-      />
-    </Field>
-  );
-}
 
 /** Opens a plan in a group or, given the `id` of one on screen, edits its title and host. */
-export default function PlanEditor({navigation, route}) {
+export default function PlanEditor({route}) {
   const {groupId, id} = route.params;
   const queryClient = useQueryClient();
   const account = useAccount();
+  const exit = useExit();
   const plan = id && queryClient.getQueryData(planQuery(id).queryKey);
   const {id: hostId, displayName} = plan?.host ?? account;
 
@@ -73,41 +38,31 @@ export default function PlanEditor({navigation, route}) {
     refreshes: [groupPlansQuery(groupId).queryKey],
     onSuccess(saved) {
       queryClient.setQueryData(planQuery(saved.id).queryKey, saved);
-      if (id) navigation.goBack();
-      else navigation.replace('Plan', {id: saved.id});
+      if (id) exit.back();
+      else exit.to('Plan', {id: saved.id});
     },
   });
-  useDiscardGuard(form);
 
   return (
-    <Screen
-      surface="navy"
+    <FormScreen
+      form={form}
       title={id ? 'Edit plan' : 'Plan a night'}
-      footer={
-        <Button
-          needsServer
-          title={id ? 'Save plan' : 'Start voting'}
-          busy={form.isSaving}
-          onPress={form.submit}
+      action={id ? 'Save' : 'Start voting'}>
+      <TextField
+        label="Title"
+        placeholder="Next game night"
+        {...form.field('title')}
+      />
+      <HostField groupId={groupId} {...form.field('host')} />
+      {!id && <DatesField {...form.field('dates')} />}
+      {!id && (
+        <StepperField
+          label="Tables"
+          hint="Each runs its own game."
+          {...TABLE_COUNT}
+          {...form.field('tableCount')}
         />
-      }>
-      <ScrollBody gap="lg">
-        <TextField
-          label="Title"
-          placeholder="Next game night"
-          {...form.field('title')}
-        />
-        <HostField groupId={groupId} {...form.field('host')} />
-        {!id && <DatesField {...form.field('dates')} />}
-        {!id && (
-          <StepperField
-            label="Tables"
-            hint="Each runs its own game."
-            {...TABLE_COUNT}
-            {...form.field('tableCount')}
-          />
-        )}
-      </ScrollBody>
-    </Screen>
+      )}
+    </FormScreen>
   );
 }

@@ -1,20 +1,18 @@
-import {useNavigation} from '@react-navigation/native';
 import HomeIcon from 'react-native-heroicons/outline/HomeIcon';
-import PencilIcon from 'react-native-heroicons/outline/PencilIcon';
 import UserGroupIcon from 'react-native-heroicons/outline/UserGroupIcon';
 import Card from '../../components/Card';
-import IconButton from '../../components/IconButton';
 import Row from '../../components/Row';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
+import PlanMenu from './PlanMenu';
 import PlanStatus from './PlanStatus';
-import {canEdit, isOpen} from './standing';
+import {isOpen} from './standing';
 import {useDateName} from './useDateName';
 
 function describeStage(plan, nameDate) {
   const chosen = plan.dates.find(date => date.id === plan.finalDateOptionId);
   if (chosen)
-    return `It's on for ${nameDate(chosen.localStart)}. Seats are taken on the event.`;
+    return `It's on for ${nameDate(chosen.localStart)}. Voting holds no seat, so players register on the event.`;
   if (!isOpen(plan)) return 'This plan ended without an event.';
   return plan.isCreator
     ? 'Once the group has voted, finalize the plan to create the event.'
@@ -22,22 +20,8 @@ function describeStage(plan, nameDate) {
 }
 
 export default function PlanSummary({plan}) {
-  const navigation = useNavigation();
-  const edit = () =>
-    navigation.navigate('PlanEditor', {groupId: plan.group.id, id: plan.id});
   return (
-    <Card
-      title={plan.title}
-      aside={
-        canEdit(plan) && (
-          <IconButton
-            needsServer
-            icon={PencilIcon}
-            label="Edit plan"
-            onPress={edit}
-          />
-        )
-      }>
+    <Card title={plan.title} aside={plan.canCancel && <PlanMenu plan={plan} />}>
       <Row wrap>
         <PlanStatus plan={plan} />
         <Tag icon={UserGroupIcon} text={plan.group.name} />

@@ -7,11 +7,11 @@ import Card from '../../components/Card';
 import Column from '../../components/Column';
 import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
+import OptionRow from '../../components/OptionRow';
 import Row from '../../components/Row';
 import Sheet from '../../components/Sheet';
 import Text from '../../components/Text';
 import {assignTable, updatePlan} from '../../services/planning';
-import OptionRow from './OptionRow';
 import {canEdit} from './standing';
 import {usePlanAction} from './usePlanAction';
 

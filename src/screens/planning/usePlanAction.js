@@ -1,6 +1,6 @@
 import {useConfirm} from '../../context/ConfirmContext';
 import {useServerAction} from '../../hooks/useServerAction';
-import {planQuery} from '../../services/planning';
+import {groupPlansQuery, planQuery} from '../../services/planning';
 
 /**
  * One edit to a plan, sent as `send(plan.id, input)`. `runAfter(question, input)`
@@ -9,12 +9,20 @@ import {planQuery} from '../../services/planning';
 export function usePlanAction(plan, send) {
   const confirm = useConfirm();
   const action = useServerAction(input => send(plan.id, input), {
-    refreshes: [planQuery(plan.id).queryKey],
+    refreshes: [
+      planQuery(plan.id).queryKey,
+      groupPlansQuery(plan.group.id).queryKey,
+    ],
   });
   return {
     ...action,
     async runAfter(question, input) {
-      if (await confirm({...question, destructive: true})) action.run(input);
+      const isSure = await confirm({
+        destructive: true,
+        cancelLabel: 'Keep it',
+        ...question,
+      });
+      if (isSure) action.run(input);
     },
   };
 }

@@ -34,7 +34,7 @@ export default function BlockedPlayers() {
     <Screen surface="navy" title="Blocked players">
       <QueryList
         query={useQuery(blockedPlayersQuery)}
-        renderItem={player => <BlockedRow player={player} />}
+        renderItem={player => <BlockedRow key={player.id} player={player} />}
         empty={
           <EmptyState
             icon={NoSymbolIcon}

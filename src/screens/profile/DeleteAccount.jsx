@@ -47,7 +47,7 @@ export default function DeleteAccount() {
   const deletion = useServerAction(deleteAccount, {
     onSuccess() {
       signOut();
-      showToast('Your account has been deleted.');
+      showToast('Account deleted');
     },
   });
 

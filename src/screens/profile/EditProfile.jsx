@@ -1,39 +1,25 @@
 import {profileSchema} from '@tablemoot/rules/accounts';
-import Button from '../../components/Button';
+import FormScreen from '../../components/FormScreen';
 import ProfileFields from '../../components/ProfileFields';
-import Screen from '../../components/Screen';
-import ScrollBody from '../../components/ScrollBody';
 import {useAccount, useSaveAccount} from '../../hooks/useAccount';
-import {useDiscardGuard} from '../../hooks/useDiscardGuard';
+import {useExit} from '../../hooks/useExit';
 import {useServerForm} from '../../hooks/useServerForm';
 import PhotoEditor from './PhotoEditor';
 
-export default function EditProfile({navigation}) {
+export default function EditProfile() {
+  const exit = useExit();
   const {displayName, homeCity, homeLat, homeLon} = useAccount();
   const form = useServerForm({
     schema: profileSchema,
     initialValues: {displayName, homeCity, homeLat, homeLon},
     send: useSaveAccount(),
-    onSuccess: () => navigation.isFocused() && navigation.goBack(),
+    onSuccess: exit.back,
   });
-  useDiscardGuard(form);
 
   return (
-    <Screen
-      surface="navy"
-      title="Edit profile"
-      footer={
-        <Button
-          needsServer
-          title="Save"
-          busy={form.isSaving}
-          onPress={form.submit}
-        />
-      }>
-      <ScrollBody gap="lg">
-        <PhotoEditor />
-        <ProfileFields form={form} />
-      </ScrollBody>
-    </Screen>
+    <FormScreen form={form} title="Edit profile" action="Save">
+      <PhotoEditor />
+      <ProfileFields form={form} />
+    </FormScreen>
   );
 }

@@ -4,7 +4,6 @@ import FlagIcon from 'react-native-heroicons/outline/FlagIcon';
 import LockClosedIcon from 'react-native-heroicons/outline/LockClosedIcon';
 import NoSymbolIcon from 'react-native-heroicons/outline/NoSymbolIcon';
 import RectangleStackIcon from 'react-native-heroicons/outline/RectangleStackIcon';
-import Avatar from '../../components/Avatar';
 import Banner from '../../components/Banner';
 import Card from '../../components/Card';
 import Column from '../../components/Column';
@@ -17,6 +16,7 @@ import Text from '../../components/Text';
 import {useSession} from '../../context/SessionContext';
 import {playerQuery} from '../../services/players';
 import BadgeGrid from './badges/BadgeGrid';
+import Identity from './Identity';
 import ScreenLink from './ScreenLink';
 import {useBlocking} from './useBlocking';
 
@@ -95,16 +95,7 @@ export default function Player({route}) {
   return (
     <Screen
       title="Player"
-      headerContent={
-        player && (
-          <Column centred gap="sm">
-            <Avatar person={player} size={88} />
-            <Text role="heading" variant="title" align="center">
-              {player.displayName}
-            </Text>
-          </Column>
-        )
-      }>
+      headerContent={player && <Identity person={player} />}>
       <ScrollBody>
         {player ? (
           <PlayerDetails player={player} />

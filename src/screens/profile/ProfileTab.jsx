@@ -4,40 +4,36 @@ import CalendarIcon from 'react-native-heroicons/outline/CalendarIcon';
 import Cog6ToothIcon from 'react-native-heroicons/outline/Cog6ToothIcon';
 import PencilIcon from 'react-native-heroicons/outline/PencilIcon';
 import StarIcon from 'react-native-heroicons/outline/StarIcon';
-import Avatar from '../../components/Avatar';
 import Column from '../../components/Column';
 import {GAME_SYSTEM_ICONS} from '../../components/Glyphs';
 import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
-import Row from '../../components/Row';
 import ScrollBody from '../../components/ScrollBody';
 import TabScreen from '../../components/TabScreen';
-import Text from '../../components/Text';
+import {useConfirm} from '../../context/ConfirmContext';
 import {useSession} from '../../context/SessionContext';
 import {useAccount} from '../../hooks/useAccount';
 import MyBadges from './badges/MyBadges';
+import Identity from './Identity';
 import ScreenLink from './ScreenLink';
 
-function Identity({account, onEdit}) {
-  return (
-    <Row gap="md">
-      <Avatar person={account} size={64} />
-      <Column fill>
-        <Text role="heading" variant="title" numberOfLines={2}>
-          {account.displayName}
-        </Text>
-        <Text variant="small" tone="quiet" numberOfLines={1}>
-          {account.homeCity ?? account.email}
-        </Text>
-      </Column>
-      <IconButton icon={PencilIcon} label="Edit profile" onPress={onEdit} />
-    </Row>
-  );
-}
+const SIGN_OUT_QUESTION = {
+  title: 'Sign out?',
+  message:
+    'Unsaved drafts and unsent messages are cleared from this phone. You sign back in with an emailed code.',
+  confirmLabel: 'Sign out',
+  cancelLabel: 'Stay',
+};
 
 export default function ProfileTab({navigation}) {
   const account = useAccount();
   const {signOut} = useSession();
+  const confirm = useConfirm();
+
+  async function askToSignOut() {
+    if (await confirm(SIGN_OUT_QUESTION)) signOut();
+  }
+
   return (
     <TabScreen
       title="Profile"
@@ -49,10 +45,13 @@ export default function ProfileTab({navigation}) {
         />
       }
       headerContent={
-        <Identity
-          account={account}
-          onEdit={() => navigation.navigate('EditProfile')}
-        />
+        <Identity person={account} detail={account.homeCity ?? account.email}>
+          <IconButton
+            icon={PencilIcon}
+            label="Edit profile"
+            onPress={() => navigation.navigate('EditProfile')}
+          />
+        </Identity>
       }>
       <ScrollBody>
         <MyBadges />
@@ -73,7 +72,7 @@ export default function ProfileTab({navigation}) {
             icon={ArrowRightStartOnRectangleIcon}
             title="Sign out"
             trailing={null}
-            onPress={signOut}
+            onPress={askToSignOut}
           />
         </Column>
       </ScrollBody>

@@ -5,16 +5,14 @@ import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
 import UserIcon from 'react-native-heroicons/outline/UserIcon';
 import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
-import SwitchRow from '../../components/SwitchRow';
 import {useAccount} from '../../hooks/useAccount';
-import {useAccountSetting} from '../../hooks/useAccountSetting';
+import PublicCollectionSwitch from '../collection/PublicCollectionSwitch';
 import {INFO_PAGES} from './info/pages';
 import ScreenLink from './ScreenLink';
 import Section from './Section';
 
 export default function Settings() {
   const {email} = useAccount();
-  const [isPublic, setPublic] = useAccountSetting('collectionPublic');
   return (
     <Screen surface="navy" title="Settings">
       <ScrollBody gap="lg">
@@ -32,14 +30,7 @@ export default function Settings() {
           />
         </Section>
         <Section title="Privacy and safety">
-          <SwitchRow
-            needsServer
-            icon={RectangleStackIcon}
-            title="Public collection"
-            subtitle="Other players can see your games"
-            value={isPublic}
-            onChange={setPublic}
-          />
+          <PublicCollectionSwitch icon={RectangleStackIcon} />
           <ScreenLink
             to="BlockedPlayers"
             icon={NoSymbolIcon}

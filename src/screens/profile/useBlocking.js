@@ -11,7 +11,7 @@ export function useBlocking({id, displayName}) {
   const block = useServerAction(() => blockPlayer(id), {refreshes});
   const unblock = useServerAction(() => unblockPlayer(id), {
     refreshes,
-    onSuccess: () => showToast(`${displayName} is unblocked.`),
+    onSuccess: () => showToast(`${displayName} is unblocked`),
   });
 
   async function askToBlock() {

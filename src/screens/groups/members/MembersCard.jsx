@@ -1,9 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
+import CardFallback from '../../../components/CardFallback';
 import Column from '../../../components/Column';
-import QueryFallback from '../../../components/QueryFallback';
-import Skeleton from '../../../components/Skeleton';
 import {usePagedQuery} from '../../../hooks/usePagedQuery';
 import {membersQuery} from '../../../services/groups';
 import MemberControls from './MemberControls';
@@ -26,7 +25,7 @@ export default function MembersCard({group, status, title}) {
           ))}
         </Column>
       ) : (
-        <QueryFallback query={query} skeleton={<Skeleton count={1} />} />
+        <CardFallback query={query} />
       )}
       {people?.length > PEOPLE_SHOWN && (
         <Button

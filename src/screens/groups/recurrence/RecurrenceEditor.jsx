@@ -1,21 +1,18 @@
 import {PLAYER_LIMIT} from '@tablemoot/rules/events';
 import {recurrenceSchema, WEEKS_AHEAD} from '@tablemoot/rules/recurrence';
 import {countOf} from '@tablemoot/rules/text';
-import Banner from '../../../components/Banner';
-import Button from '../../../components/Button';
 import {
   DifficultyField,
   GameSystemField,
   VisibilityField,
 } from '../../../components/EventChoices';
+import FormScreen from '../../../components/FormScreen';
 import LocationField from '../../../components/LocationField';
-import Screen from '../../../components/Screen';
-import ScrollBody from '../../../components/ScrollBody';
 import StepperField from '../../../components/StepperField';
 import Text from '../../../components/Text';
 import TextField from '../../../components/TextField';
 import {showToast} from '../../../components/Toast';
-import {useDiscardGuard} from '../../../hooks/useDiscardGuard';
+import {useExit} from '../../../hooks/useExit';
 import {useServerForm} from '../../../hooks/useServerForm';
 import {
   ALL_GROUPS,
@@ -53,8 +50,9 @@ const describeSaved = ({upcomingCount}) =>
     : `Saved. The next night appears ${WEEKS_AHEAD} weeks before its date`;
 
 /** Edits `params.recurrence`, or makes one in `params.groupId`. */
-export default function RecurrenceEditor({navigation, route}) {
+export default function RecurrenceEditor({route}) {
   const {groupId, recurrence} = route.params;
+  const exit = useExit();
   const form = useServerForm({
     schema: recurrenceSchema,
     initialValues: valuesOf(recurrence),
@@ -64,63 +62,44 @@ export default function RecurrenceEditor({navigation, route}) {
         : createRecurrence(groupId, fields),
     refreshes: [ALL_GROUPS, ['event']],
     onSuccess(saved) {
-      navigation.goBack();
+      exit.back();
       showToast(describeSaved(saved));
     },
   });
-  useDiscardGuard(form);
   // With no zone, the server takes that of the new place.
   const moveTo = location =>
     form.setValues({...form.values, location, timezone: null});
 
   return (
-    <Screen
-      surface="navy"
-      title="Recurring night"
-      footer={
-        <>
-          {/* The fields at fault may be scrolled out of sight. */}
-          {form.submitCount > 0 && !form.isValid && (
-            <Banner tone="error" text="Check the marked fields above." />
-          )}
-          <Button
-            needsServer
-            title="Save recurring night"
-            busy={form.isSaving}
-            onPress={form.submit}
-          />
-        </>
-      }>
-      <ScrollBody gap="lg">
-        <Text variant="small" tone="quiet">
-          {recurrence
-            ? 'Changes reach the nights already on the calendar. A new day cancels those and makes new ones, and their players are told.'
-            : `You host each night. They appear ${WEEKS_AHEAD} weeks ahead, and you can move or cancel any one of them.`}
-        </Text>
-        <TextField
-          label="Title"
-          placeholder="Thursday tables"
-          {...form.field('title')}
-        />
-        <LocationField
-          label="Place"
-          {...form.field('location')}
-          onChange={moveTo}
-        />
-        <RhythmFields form={form} />
-        <GameSystemField {...form.field('gameSystem')} />
-        <StepperField
-          label="Player limit"
-          {...PLAYER_LIMIT}
-          {...form.field('playerLimit')}
-        />
-        <DifficultyField {...form.field('difficulty')} />
-        <VisibilityField
-          hasGroup
-          location={form.values.location}
-          {...form.field('visibility')}
-        />
-      </ScrollBody>
-    </Screen>
+    <FormScreen form={form} title="Recurring night" action="Save">
+      <Text variant="small" tone="quiet">
+        {recurrence
+          ? 'Changes reach the nights already on the calendar. A new day cancels those and makes new ones, and their players are told.'
+          : `You host each night. They appear ${WEEKS_AHEAD} weeks ahead, and you can move or cancel any one of them.`}
+      </Text>
+      <TextField
+        label="Title"
+        placeholder="Thursday tables"
+        {...form.field('title')}
+      />
+      <LocationField
+        label="Place"
+        {...form.field('location')}
+        onChange={moveTo}
+      />
+      <RhythmFields form={form} />
+      <GameSystemField {...form.field('gameSystem')} />
+      <StepperField
+        label="Player limit"
+        {...PLAYER_LIMIT}
+        {...form.field('playerLimit')}
+      />
+      <DifficultyField {...form.field('difficulty')} />
+      <VisibilityField
+        hasGroup
+        location={form.values.location}
+        {...form.field('visibility')}
+      />
+    </FormScreen>
   );
 }

@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {describeRhythm} from '@tablemoot/rules/recurrence';
 import NoSymbolIcon from 'react-native-heroicons/outline/NoSymbolIcon';
-import PencilSquareIcon from 'react-native-heroicons/outline/PencilSquareIcon';
+import PencilIcon from 'react-native-heroicons/outline/PencilIcon';
 import Banner from '../../../components/Banner';
 import {GAME_SYSTEM_ICONS} from '../../../components/Glyphs';
-import MenuButton from '../../../components/MenuButton';
 import IconDisc from '../../../components/IconDisc';
 import ListRow from '../../../components/ListRow';
+import MenuButton from '../../../components/MenuButton';
 import {useVenueTime} from '../../../hooks/useVenueTime';
 import {gameSystemColors} from '../../../theme';
 import {useStopRecurrence} from './useStopRecurrence';
@@ -16,7 +16,7 @@ function RecurrenceMenu({recurrence}) {
   const stop = useStopRecurrence(recurrence.id);
   const actions = [
     {
-      icon: PencilSquareIcon,
+      icon: PencilIcon,
       title: 'Edit recurring night',
       onPress: () => navigation.navigate('RecurrenceEditor', {recurrence}),
     },
@@ -63,7 +63,7 @@ export default function RecurrenceRow({recurrence, mayManage}) {
       {recurrence.paused && (
         <Banner
           tone="warning"
-          text={`Paused: no new nights are made until ${recurrence.host.displayName}'s plan covers them again.`}
+          text={`Paused: no new nights are made until ${recurrence.host.displayName} has a paid plan again.`}
         />
       )}
     </>

@@ -8,7 +8,7 @@ import ChoiceField, {optionsOf} from '../../../components/ChoiceField';
 import Row from '../../../components/Row';
 import TimeField from '../../../components/TimeField';
 import TimezoneField from '../../../components/TimezoneField';
-import {endTimeOf, minutesBetween} from './clockTimes';
+import {minutesAfter, minutesBetween} from '../../../utils/wallClock';
 
 const DAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0].map(value => ({
   value,
@@ -22,7 +22,7 @@ const WEEKS = optionsOf(WEEKS_OF_MONTH).map(week => ({
 export default function RhythmFields({form}) {
   const {rule, time} = form.values;
   const duration = form.field('durationMinutes');
-  const endTime = endTimeOf(form.values);
+  const endTime = minutesAfter(time, duration.value);
   return (
     <>
       <ChoiceField

@@ -1,26 +1,21 @@
 import {isAdmin} from '@tablemoot/rules/groups';
 import {useQuery} from '@tanstack/react-query';
 import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
-import Button from '../../../components/Button';
 import Card from '../../../components/Card';
-import QueryFallback from '../../../components/QueryFallback';
-import Skeleton from '../../../components/Skeleton';
+import CardFallback from '../../../components/CardFallback';
 import Text from '../../../components/Text';
-import {usePaidScreen} from '../../../hooks/usePaidScreen';
 import {recurrencesQuery} from '../../../services/groups';
+import PaidButton from '../PaidButton';
 import RecurrenceRow from './RecurrenceRow';
 
 export default function ScheduleCard({group}) {
-  const {open} = usePaidScreen('recurrence', 'A recurring night');
   const query = useQuery(recurrencesQuery(group.id));
   const recurrences = query.data;
   const mayManage = isAdmin(group.myRole);
 
   return (
     <Card title="Recurring nights">
-      {!recurrences && (
-        <QueryFallback query={query} skeleton={<Skeleton count={1} />} />
-      )}
+      {!recurrences && <CardFallback query={query} />}
       {recurrences?.length === 0 && (
         <Text variant="small" tone="quiet">
           {mayManage
@@ -36,11 +31,13 @@ export default function ScheduleCard({group}) {
         />
       ))}
       {mayManage && (
-        <Button
-          variant="secondary"
+        <PaidButton
+          perk="recurrence"
+          subject="A recurring night"
+          to="RecurrenceEditor"
+          params={{groupId: group.id}}
           icon={PlusIcon}
           title="Add a recurring night"
-          onPress={() => open('RecurrenceEditor', {groupId: group.id})}
         />
       )}
     </Card>

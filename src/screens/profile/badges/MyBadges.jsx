@@ -1,43 +1,38 @@
 import {useNavigation} from '@react-navigation/native';
 import {useQuery} from '@tanstack/react-query';
 import {StyleSheet} from 'react-native';
-import Button from '../../../components/Button';
 import Card from '../../../components/Card';
-import QueryFallback from '../../../components/QueryFallback';
-import Skeleton from '../../../components/Skeleton';
+import CardFallback from '../../../components/CardFallback';
+import ListHeading from '../../../components/ListHeading';
 import {useRefreshOnFocus} from '../../../hooks/useRefreshOnFocus';
 import {badgesQuery} from '../../../services/badges';
+import {spacing} from '../../../theme';
 import BadgeGrid from './BadgeGrid';
 
 export default function MyBadges() {
   const navigation = useNavigation();
   const query = useQuery(badgesQuery);
   useRefreshOnFocus(query);
-  if (!query.data)
-    return (
-      <QueryFallback
-        query={query}
-        skeleton={<Skeleton count={1} lines={6} />}
-      />
-    );
-
   return (
-    <Card
-      title="Badges"
-      aside={
-        <Button
-          variant="quiet"
-          title="See all"
-          label="See all badges"
-          onPress={() => navigation.navigate('Badges')}
-          style={styles.seeAll}
-        />
-      }>
-      <BadgeGrid badges={query.data} />
+    <Card style={styles.card}>
+      <ListHeading
+        title="Badges"
+        action={
+          query.data && {
+            label: 'All badges',
+            onPress: () => navigation.navigate('Badges'),
+          }
+        }
+      />
+      {query.data ? (
+        <BadgeGrid badges={query.data} />
+      ) : (
+        <CardFallback query={query} />
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  seeAll: {margin: -12},
+  card: {gap: spacing.xs, paddingTop: spacing.xs},
 });

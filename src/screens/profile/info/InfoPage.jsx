@@ -1,25 +1,18 @@
 import {useQuery} from '@tanstack/react-query';
 import Card from '../../../components/Card';
+import CardFallback from '../../../components/CardFallback';
 import ListRow from '../../../components/ListRow';
-import QueryFallback from '../../../components/QueryFallback';
 import Screen from '../../../components/Screen';
 import ScrollBody from '../../../components/ScrollBody';
-import Skeleton from '../../../components/Skeleton';
 import Text from '../../../components/Text';
-import {showToast} from '../../../components/Toast';
-import {useServices} from '../../../context/ServicesContext';
+import {useOpenLink} from '../../../hooks/useOpenLink';
 import {supportQuery} from '../../../services/profile';
 import {INFO_PAGES} from './pages';
 
 function Topic({heading, text, link}) {
-  const {links} = useServices();
+  const openLink = useOpenLink();
   const address = link?.replace(/^(mailto:|https:\/\/(www\.)?)/, '');
-  const open = () =>
-    links
-      .open(link)
-      .catch(() =>
-        showToast(`No app on this phone opens ${address}.`, {tone: 'error'}),
-      );
+  const open = () => openLink(link, `No app on this phone opens ${address}.`);
   return (
     <Card title={heading}>
       <Text tone="quiet">{text}</Text>
@@ -31,7 +24,11 @@ function Topic({heading, text, link}) {
 function Contact() {
   const query = useQuery(supportQuery);
   if (!query.data)
-    return <QueryFallback query={query} skeleton={<Skeleton count={1} />} />;
+    return (
+      <Card title="Contact us">
+        <CardFallback query={query} />
+      </Card>
+    );
   const {email} = query.data;
   return (
     <Topic

@@ -19,11 +19,11 @@ export const INFO_PAGES = {
       ],
       [
         "Why can't I see the address?",
-        "The event is at someone's home. You see it once you are going to a private event, or once the host of a public one shares it with you.",
+        "The event is at someone's home. You see it if you are in the event's group, once you are going to a private event, or once the host of a public one shares it with you.",
       ],
       [
         'Why was I not notified?',
-        'Notifications show while the app is open and wait in your inbox otherwise. A seat opening up, a change of time or place, a cancellation and the day-before reminder also come by email.',
+        'Notifications show while the app is open and wait in your inbox otherwise. A seat opening up, a change of time or place, a cancellation and the day-before reminder also come by email. Each kind has a switch in Settings.',
       ],
       [
         'Someone is bothering me',
@@ -37,11 +37,11 @@ export const INFO_PAGES = {
     sections: [
       [
         'What we keep',
-        'Your email address, display name and settings, and what you add: a photo, home city, events, seats, groups, votes, messages, games, decks, blocks and reports. We also keep your badges, your purchases and the BoardGameGeek username that you import from. Notices in your inbox are deleted after 90 days.',
+        'Your email address, display name and settings, and what you add: a photo, home city, events, seats, groups, votes, messages, games, decks, blocks and reports. We also keep your badges, your purchases and the BoardGameGeek username that you import from. Notifications are deleted after 90 days. A report keeps a copy of the reported text until we close it.',
       ],
       [
         'What other players see',
-        'Your name, photo and badges, the events and groups that they can see you in, and your collection if you make it public. They never see your email address or home city. Location data is removed from your photo.',
+        'Your name, photo and badges, the events and groups that they can see you in, your messages, the dates you say yes to, and your collection if you make it public or share it with a plan. A host sees a deck that you attach. Players never see your email address or home city. Location data is removed from your photo.',
       ],
       [
         'Home addresses',
@@ -49,7 +49,7 @@ export const INFO_PAGES = {
       ],
       [
         'Location and camera',
-        'Your position is sent to our server to find events nearby, and is not saved there. The camera reads barcodes on your phone, and only the number is sent. Toolbox names and scores stay on your phone; we count only that a tool was used.',
+        'Your position is sent to our server to find events nearby, and is not saved there. The camera reads barcodes on your phone, and only the number is sent. The game that you match to it is then suggested to others. Toolbox names and scores stay on your phone; we count only that a tool was used.',
       ],
       [
         'Other companies',
@@ -97,7 +97,7 @@ export const INFO_PAGES = {
     sections: [
       [
         'Board games',
-        'Names, player counts, ratings and box art come from BoardGameGeek.',
+        'Names, player counts, play times, ratings and box art come from BoardGameGeek. Powered by BGG.',
         'https://boardgamegeek.com',
       ],
       [
@@ -107,7 +107,7 @@ export const INFO_PAGES = {
       ],
       [
         'Places',
-        'Towns, postal codes and time zones come from GeoNames, under the Creative Commons Attribution 4.0 licence.',
+        'Towns, postal codes and time zones are adapted from GeoNames, under the Creative Commons Attribution 4.0 licence (creativecommons.org/licenses/by/4.0).',
         'https://www.geonames.org',
       ],
       [

@@ -1,69 +1,45 @@
 import {isAbove, TIERS} from '@tablemoot/rules/tiers';
 import {useQuery} from '@tanstack/react-query';
 import Button from '../../../components/Button';
+import CardFallback from '../../../components/CardFallback';
 import Column from '../../../components/Column';
-import ListRow from '../../../components/ListRow';
-import QueryFallback from '../../../components/QueryFallback';
-import Skeleton from '../../../components/Skeleton';
+import Row from '../../../components/Row';
+import Text from '../../../components/Text';
 import {showToast} from '../../../components/Toast';
 import {useServerAction} from '../../../hooks/useServerAction';
 import {accountQuery} from '../../../services/account';
-import {
-  buyTier,
-  pricesQuery,
-  restorePurchases,
-} from '../../../services/billing';
-
-const refreshes = [accountQuery.queryKey];
-
-const announceRestored = account =>
-  account
-    ? showToast('Your purchases are restored.')
-    : showToast('There are no purchases to restore.', {tone: 'neutral'});
+import {buyTier, pricesQuery} from '../../../services/billing';
 
 /** The tiers above the account's own, at the store's prices. */
 export default function Offers({billing, account, requiredTier}) {
   const prices = useQuery(pricesQuery(billing));
   const buy = useServerAction(tier => buyTier(billing, tier, account.id), {
-    refreshes,
+    refreshes: [accountQuery.queryKey],
     onSuccess: bought =>
-      bought && showToast(`Welcome to ${TIERS[bought.tier].label}.`),
+      bought && showToast(`Welcome to ${TIERS[bought.tier].label}`),
   });
-  const restore = useServerAction(() => restorePurchases(billing), {
-    refreshes,
-    onSuccess: announceRestored,
-  });
-  if (!prices.data)
-    return <QueryFallback query={prices} skeleton={<Skeleton count={2} />} />;
+  if (!prices.data) return <CardFallback query={prices} />;
 
   const offers = prices.data.filter(({tier}) => isAbove(tier, account.tier));
   const suggested = offers.find(({tier}) => tier === requiredTier) ?? offers[0];
   return (
-    <Column gap="sm">
+    <Row>
       {offers.map(({tier, price}) => (
-        <ListRow
-          key={tier}
-          title={TIERS[tier].label}
-          subtitle={price}
-          trailing={
-            <Button
-              needsServer
-              variant={tier === suggested.tier ? 'primary' : 'secondary'}
-              title={`Get ${TIERS[tier].label}`}
-              disabled={buy.isPending}
-              busy={buy.isPending && buy.input === tier}
-              onPress={() => buy.run(tier)}
-            />
-          }
-        />
+        <Column key={tier} fill gap="xs">
+          <Text variant="label" align="center">
+            {price}
+          </Text>
+          <Button
+            needsServer
+            variant={tier === suggested.tier ? 'primary' : 'secondary'}
+            title={`Get ${TIERS[tier].label}`}
+            accessibilityHint={price}
+            disabled={buy.isPending}
+            busy={buy.isPending && buy.input === tier}
+            onPress={() => buy.run(tier)}
+          />
+        </Column>
       ))}
-      <Button
-        needsServer
-        variant="quiet"
-        title="Restore purchases"
-        busy={restore.isPending}
-        onPress={restore.run}
-      />
-    </Column>
+    </Row>
   );
 }

@@ -23,13 +23,17 @@ export default function Upgrade({navigation, route}) {
     isAbove(account.tier, tierOnArrival) &&
     !isAbove(requiredTier, account.tier);
 
+  const canBuy =
+    billing && Object.keys(TIERS).some(tier => isAbove(tier, account.tier));
+  const footer =
+    reason && isUnlocked ? (
+      <Button title="Continue" onPress={navigation.goBack} />
+    ) : (
+      canBuy && <Offers {...{billing, account, requiredTier}} />
+    );
+
   return (
-    <Screen
-      title="Plans"
-      footer={
-        reason &&
-        isUnlocked && <Button title="Continue" onPress={navigation.goBack} />
-      }>
+    <Screen title="Plans" footer={footer}>
       <ScrollBody>
         {reason &&
           (isUnlocked ? (
@@ -42,13 +46,7 @@ export default function Upgrade({navigation, route}) {
             <Banner icon={LockClosedIcon} tone="warning" text={reason} />
           ))}
         <TierTable currentTier={account.tier} wantedPerk={perk} />
-        {billing ? (
-          <Offers
-            billing={billing}
-            account={account}
-            requiredTier={requiredTier}
-          />
-        ) : (
+        {!billing && (
           <>
             <Banner text="Purchases are not available in this version of Tablemoot." />
             <Button
@@ -62,7 +60,7 @@ export default function Upgrade({navigation, route}) {
           Hosting, joining, event chat, your collection and the toolbox are
           free. If a plan ends, you keep everything you made.
         </Text>
-        {billing && <SmallPrint />}
+        {billing && <SmallPrint billing={billing} />}
       </ScrollBody>
     </Screen>
   );

@@ -1,6 +1,6 @@
 import CheckIcon from 'react-native-heroicons/outline/CheckIcon';
-import ListRow from '../../components/ListRow';
-import {useSurface} from '../../context/SurfaceContext';
+import ListRow from './ListRow';
+import {useSurface} from '../context/SurfaceContext';
 
 /** A row that is one choice among several. */
 export default function OptionRow({selected, ...row}) {
