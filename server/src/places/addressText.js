@@ -7,6 +7,8 @@ const LONGEST_ADDRESS_WORDS = 24;
 const STREET_WORD =
   /^(street|st|road|rd|avenue|ave|av|lane|ln|drive|dr|boulevard|blvd|way|place|pl|court|ct|square|sq|terrace|close|crescent|highway|hwy|parkway|pkwy|broadway|[ns][ew])$/;
 
+const LINKING_WORD = /^(of|the|de|du|des|del|della|di|da|la|le|van|von)$/;
+
 const hasDigit = word => /\d/.test(word);
 
 function splitWords(typed) {
@@ -26,7 +28,14 @@ function splitWords(typed) {
 function canStartTown(words, index) {
   if (words[index].startsPart) return true;
   const before = words[index - 1].text;
-  return hasDigit(before) || (index > 1 && STREET_WORD.test(before));
+  if (hasDigit(before) || (index > 1 && STREET_WORD.test(before))) return true;
+  // After a house number, two words are enough to make a street.
+  return (
+    hasDigit(words[0].text) &&
+    index > 2 &&
+    !LINKING_WORD.test(before) &&
+    !STREET_WORD.test(words[index].text)
+  );
 }
 
 /** Every run of words that could be the town, with the words after it. */

@@ -4,7 +4,7 @@ import {townReadings, wordsExplained, zipCodeIn} from './addressText.js';
 import {nearestPlace} from './nearest.js';
 
 const RESULTS = 8;
-const WHOLE_NAME_BONUS = 20;
+const WHOLE_NAME_BONUS = 50;
 const NAMESAKES_CHECKED = 150;
 const ZIP_REACH_KM = 50;
 const LAST_CHARACTER = '\u{10ffff}';

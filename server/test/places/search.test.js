@@ -49,6 +49,9 @@ const FIRST_RESULTS = {
   'Seattle, Washington, US': ['Seattle, Washington'],
   'Washington, District of Columbia, US': ['Washington, D.C.', 'washington dc'],
   'Springfield, Oregon, US': ['springfield oregon'],
+  'Toronto, Ontario, CA': ['100 Queen St W Toronto ON'],
+  'Cupertino, California, US': ['1 Infinite Loop Cupertino CA'],
+  'Los Angeles, California, US': ['LA'],
   'Paris, Texas, US': ['paris tx'],
   'Berlin, State of Berlin, DE': ['Berlin 10115', '10115 Berlin'],
   'Perth, Western Australia, AU': ['Perth WA'],
@@ -68,7 +71,15 @@ for (const [expected, spellings] of Object.entries(FIRST_RESULTS)) {
 }
 
 test('finds nothing where no town is named', async () => {
-  for (const typed of ["Dave's house", '', ' , ', '%', '221B'])
+  for (const typed of [
+    "Dave's house",
+    '',
+    ' , ',
+    '%',
+    '221B',
+    '12 North Main Street',
+    '12 rue de Rivoli',
+  ])
     assert.deepEqual(await search(typed), [], typed);
 });
 
