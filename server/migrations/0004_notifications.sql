@@ -18,3 +18,4 @@ CREATE INDEX ON notifications (user_id, position);
 CREATE INDEX ON notifications (actor_id) WHERE actor_id IS NOT NULL;
 CREATE UNIQUE INDEX ON notifications (user_id, fold_key) WHERE read_at IS NULL;
 CREATE INDEX ON notifications (created_at);
+CREATE INDEX ON notifications ((target ->> 'id'));

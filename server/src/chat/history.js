@@ -1,4 +1,4 @@
-import {sql} from '../platform/database.js';
+import {raw, sql} from '../platform/database.js';
 import {notFound} from '../platform/errors.js';
 import {readCursor, toPage} from '../platform/paging.js';
 import {person} from '../users/people.js';
@@ -21,7 +21,7 @@ export async function listMessages(db, roomId, userId, query) {
     SELECT ${MESSAGE} FROM chat_messages message JOIN users sender ON sender.id = sender_id
     WHERE room_id = ${roomId} AND position < ${before}::bigint
       AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = ${userId} AND blocked_id = sender_id)
-    ORDER BY position DESC LIMIT ${PAGE_SIZE + 1}`);
+    ORDER BY position DESC LIMIT ${raw(String(PAGE_SIZE + 1))}`);
   const page = toPage(rows, {cursorOf: row => [row.position], size: PAGE_SIZE});
   return {...page, upTo};
 }

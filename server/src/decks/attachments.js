@@ -52,6 +52,6 @@ export async function attachDeck(tx, eventId, userId, deckId) {
   await tx.run(sql`
     UPDATE registrations SET deck_id = ${deckId}
     WHERE event_id = ${eventId} AND user_id = ${userId}`);
-  announceChange(tx, 'event', eventId);
+  announceChange(tx, 'event', event.id);
   return readMyAttachment(tx, eventId, userId);
 }

@@ -12,9 +12,10 @@ export const requireLimitInTier = (tier, playerLimit) =>
 
 export async function requireOwnGroup(db, hostId, groupId) {
   if (!groupId) return;
+  // The lock makes a ban wait, so that it finds the event.
   const membership = await db.one(sql`
     SELECT role FROM group_members
-    WHERE group_id = ${groupId} AND user_id = ${hostId} AND status = 'active'`);
+    WHERE group_id = ${groupId} AND user_id = ${hostId} AND status = 'active' FOR SHARE`);
   if (!membership)
     throw invalid({groupId: 'Choose a group that you belong to.'});
 }

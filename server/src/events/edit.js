@@ -92,8 +92,17 @@ function saveFields(tx, event, after, {startsAt, endsAt}) {
     WHERE id = ${event.id}`);
 }
 
-/** Applies the fields that a host sent. A save that changes nothing does nothing. */
-export async function editEvent(tx, eventId, userId, changes = {}) {
+/**
+ * Applies the fields that a host sent, or that `doerId` sent on their behalf.
+ * A save that changes nothing does nothing.
+ */
+export async function editEvent(
+  tx,
+  eventId,
+  userId,
+  changes = {},
+  {doerId = userId} = {},
+) {
   const event = await lockEvent(
     tx,
     eventId,
@@ -141,7 +150,7 @@ export async function editEvent(tx, eventId, userId, changes = {}) {
   };
   if (isStartMoved) await setReminder(tx, edited);
   await setCompletion(tx, edited);
-  await tellOfChanges(tx, edited, describeChanges(before, after));
+  await tellOfChanges(tx, edited, doerId, describeChanges(before, after));
   await resizeEvent(tx, edited, after);
   for (const groupId of new Set([before.groupId, after.groupId]))
     if (groupId) announceChange(tx, 'group', groupId);

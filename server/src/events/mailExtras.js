@@ -1,25 +1,25 @@
 import {describeLocation} from '@tablemoot/rules/placeWording';
-import {unlessHidden, visibleLocation} from './access.js';
+import {isRegistered, unlessHidden, visibleLocation} from './access.js';
 import {
   CALENDAR_FILE,
   eventPath,
   findCalendarEvent,
   writeCalendar,
 } from './calendar.js';
-import {describeSpan} from './wording.js';
+import {describeSpan, ENDINGS} from './wording.js';
 
 /** What a mailed notice carries beneath its text: the event as its reader may see it now. */
 export async function eventMailExtras({db, settings}, eventId, userId) {
   const event = await unlessHidden(findCalendarEvent(db, eventId, {userId}));
-  if (!event) return {footer: 'You are no longer part of this event.'};
+  if (!event || !(event.isHost || isRegistered(event)))
+    return {footer: 'You are no longer part of this event.'};
 
-  const facts =
-    event.status === 'cancelled'
-      ? []
-      : [
-          `When: ${describeSpan(event)}`,
-          `Where: ${describeLocation(visibleLocation(event))}`,
-        ];
+  const facts = ENDINGS[event.status]
+    ? [ENDINGS[event.status]]
+    : [
+        `When: ${describeSpan(event)}`,
+        `Where: ${describeLocation(visibleLocation(event))}`,
+      ];
   return {
     footer: [
       ...facts,

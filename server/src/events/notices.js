@@ -1,11 +1,13 @@
 // A notice outlives its reader's access, so none ever holds a home's address.
 import {countOf} from '@tablemoot/rules/text';
+import {eraseNoticesAbout} from '../notifications/inbox.js';
 import {notify} from '../notifications/notify.js';
 import {sql} from '../platform/database.js';
 import {nameOf} from '../users/people.js';
 import {hasAddress} from './access.js';
 import {momentOf} from './wording.js';
 
+const CANCELLED = 'Cancelled: ';
 const SHARE_PROMPT = 'Share your address with them from the roster.';
 
 const tell = (tx, event, userIds, notice) =>
@@ -64,10 +66,10 @@ export async function tellPromoted(tx, event, parties) {
     },
   );
   const lacking = parties.filter(
-    ({userId, viaGroup}) =>
+    ({userId, isMember}) =>
       !hasAddress(event, {
         status: 'going',
-        isMember: viaGroup,
+        isMember,
         isHost: userId === event.hostId,
       }),
   );
@@ -87,24 +89,24 @@ export const tellAddressShared = tellParty(
   'The host shared the address with you.',
 );
 
-/** Tells everyone who is going or waiting, other than the host. */
-async function tellPlayers(tx, event, notice) {
+/** Tells the host and everyone who is going or waiting, other than whoever did it. */
+async function tellPlayers(tx, event, doerId, notice) {
   const players = await tx.many(sql`
     SELECT user_id FROM registrations
-    WHERE event_id = ${event.id} AND status IN ('going', 'waitlist')
-      AND user_id IS DISTINCT FROM ${event.hostId}`);
+    WHERE event_id = ${event.id} AND status IN ('going', 'waitlist')`);
+  const userIds = [event.hostId, ...players.map(player => player.userId)];
   await tell(
     tx,
     event,
-    players.map(player => player.userId),
+    userIds.filter(userId => userId !== doerId),
     notice,
   );
 }
 
 /** `changes` come from `describeChanges`. Only a new time or place is worth a mail. */
-export async function tellOfChanges(tx, event, changes) {
+export async function tellOfChanges(tx, event, doerId, changes) {
   if (changes.length === 0) return;
-  await tellPlayers(tx, event, {
+  await tellPlayers(tx, event, doerId, {
     kind: 'event_changed',
     title: `Changed: ${event.title}`,
     body: changes.map(change => change.text).join('\n'),
@@ -112,14 +114,22 @@ export async function tellOfChanges(tx, event, changes) {
   });
 }
 
-export const tellOfCancellation = (tx, event, reason) =>
-  tellPlayers(tx, event, {
+export const tellOfCancellation = (tx, event, doerId, reason) =>
+  tellPlayers(tx, event, doerId, {
     kind: 'event_cancelled',
-    title: `Cancelled: ${event.title}`,
+    title: CANCELLED + event.title,
     body: [`The event on ${momentOf(event.localStart)} is off.`, reason]
       .filter(Boolean)
       .join('\n'),
   });
+
+/** Erases what was said of these events. That one is off stays, without its old title or reason. */
+export async function eraseNotices(tx, eventIds) {
+  await eraseNoticesAbout(tx, eventIds, {sparing: 'event_cancelled'});
+  await tx.run(sql`
+    UPDATE notifications n SET title = ${CANCELLED} || e.title, body = split_part(n.body, ${'\n'}, 1)
+    FROM events e WHERE e.id = ANY(${eventIds}) AND n.target ->> 'id' = e.id::text`);
+}
 
 export const askIfStillComing = (tx, event, userIds) =>
   tell(tx, event, userIds, {

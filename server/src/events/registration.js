@@ -88,7 +88,7 @@ export async function register(tx, eventId, user, {invite, guests: asked}) {
 }
 
 /** Gives up a user's seat, or their place in the queue. */
-export async function leave(tx, eventId, user, invite) {
+export async function leave(tx, eventId, user, {invite}) {
   const event = await lockEvent(tx, eventId, {userId: user.id, invite});
   if (event.myParty) {
     requireNotOver(event);

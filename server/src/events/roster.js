@@ -1,6 +1,7 @@
 // What a host may do to the roster of a locked event.
 import {sql} from '../platform/database.js';
 import {conflict, notFound} from '../platform/errors.js';
+import {findVisibleEvent, unlessHidden} from './access.js';
 import {tellAddressShared, tellLetBack, tellRemoved} from './notices.js';
 import {addParty, dropParty, hasRoomFor} from './seats.js';
 import {moveToTable} from './tables.js';
@@ -39,7 +40,10 @@ export async function letBack(tx, event, party) {
   await tx.run(
     sql`UPDATE registrations SET status = 'left' WHERE id = ${party.id}`,
   );
-  await tellLetBack(tx, event, party);
+  if (
+    await unlessHidden(findVisibleEvent(tx, event.id, {userId: party.userId}))
+  )
+    await tellLetBack(tx, event, party);
 }
 
 /** Sets what is given of a going party's table and marks. */

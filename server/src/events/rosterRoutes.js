@@ -25,20 +25,16 @@ export function rosterRoutes(app, {db}) {
       change(tx, event, await findParty(tx, event, params.partyId), body),
     );
 
-  app.put(MINE, request => {
+  const onMySeat = change => request => {
     const {guests, invite} = parse(registrationSchema, request.body);
     const asked = {guests, invite: invite ?? viewerOf(request).invite};
     return db.transaction(tx =>
-      register(tx, request.params.id, request.user, asked),
+      change(tx, request.params.id, request.user, asked),
     );
-  });
+  };
 
-  app.delete(MINE, request => {
-    const {invite} = viewerOf(request);
-    return db.transaction(tx =>
-      leave(tx, request.params.id, request.user, invite),
-    );
-  });
+  app.put(MINE, onMySeat(register));
+  app.delete(MINE, onMySeat(leave));
 
   app.patch(
     MINE,

@@ -6,8 +6,8 @@ import {countOf} from '@tablemoot/rules/text';
 import {empty, sql} from '../platform/database.js';
 import {conflict} from '../platform/errors.js';
 import {announceChange} from '../platform/liveRecords.js';
-import {isOpen, lockEventsOfPlayer} from './lock.js';
-import {tellHostOfDeparture, tellPromoted} from './notices.js';
+import {isOpen} from './lock.js';
+import {tellPromoted} from './notices.js';
 
 const freeSeats = event => event.playerLimit - event.goingCount;
 
@@ -31,7 +31,10 @@ async function promoteWaiting(tx, event) {
   if (!isOpen(event) || event.waitlistCount === 0 || freeSeats(event) === 0)
     return [];
   const candidates = await tx.many(sql`
-    SELECT id, user_id, guests, via_group FROM registrations
+    SELECT id, user_id, guests, EXISTS (
+      SELECT FROM group_members
+      WHERE group_id = ${event.groupId} AND user_id = r.user_id AND status = 'active') AS is_member
+    FROM registrations r
     WHERE event_id = ${event.id} AND status = 'waitlist' AND guests < ${freeSeats(event)}
     ORDER BY queue_number`);
   const promoted = [];
@@ -141,30 +144,4 @@ export async function resizeEvent(tx, event, {playerLimit, hostPlays}) {
   if (isJoining) await addParty(tx, event, {userId: event.hostId, guests: 0});
   else await save(tx, event);
   await promoteWaiting(tx, event);
-}
-
-/**
- * Gives up a user's places at unfinished events. `groupId` narrows that to
- * future seats that depended on belonging to the group, and `hostId` to one
- * host's future events.
- */
-export async function releaseSeats(tx, userId, {groupId, hostId} = {}) {
-  const ofGroup = sql`AND e.group_id = ${groupId} AND e.visibility = 'private'
-    AND mine.via_group AND e.host_id <> mine.user_id`;
-  const events = await lockEventsOfPlayer(
-    tx,
-    userId,
-    sql`e.status = 'scheduled'
-      ${groupId ? ofGroup : empty}
-      ${hostId ? sql`AND e.host_id = ${hostId}` : empty}
-      ${groupId || hostId ? sql`AND e.starts_at > now()` : empty}`,
-  );
-  if (events.length === 0) return;
-  const user = await tx.one(
-    sql`SELECT id, display_name FROM users WHERE id = ${userId}`,
-  );
-  for (const event of events) {
-    await dropParty(tx, event, event.myParty);
-    await tellHostOfDeparture(tx, event, user);
-  }
 }

@@ -1,6 +1,9 @@
 // An event as refusals, notices, mail and link pages word it.
 import {formatZone} from '@tablemoot/rules/placeWording';
 
+/** Replaces a title whose author deleted their account. */
+export const PLAIN_TITLE = 'Game night';
+
 /** By status. A scheduled event has none. */
 export const ENDINGS = {
   cancelled: 'This event was cancelled.',

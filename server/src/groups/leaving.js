@@ -1,48 +1,40 @@
-import {releaseSeats} from '../events/seats.js';
+import {releaseGroupSeats} from '../events/release.js';
 import {sql} from '../platform/database.js';
 import {conflict} from '../platform/errors.js';
-import {announceChange} from '../platform/liveRecords.js';
+import {announceChange, recheckAccess} from '../platform/liveRecords.js';
 import {deleteRecurrences} from '../recurrence/records.js';
 import {deactivateRecurrences} from '../recurrence/upcoming.js';
 import {tellFormerMembers} from './notices.js';
 
-/** Each announcement checks its watchers anew, which closes the screens of those who lost access. */
-async function recheckOpenScreens(tx, groupId) {
-  const records = await tx.many(sql`
-    SELECT 'event' AS type, id FROM events WHERE group_id = ${groupId} AND ends_at > now()
-    UNION ALL
-    SELECT 'plan', id FROM planning_sessions WHERE group_id = ${groupId} AND status = 'open'`);
-  for (const {type, id} of records) announceChange(tx, type, id);
-  announceChange(tx, 'group', groupId);
-}
-
 /** Undoes what rested on a membership that has ended, however it ended. */
-async function windUpMembership(tx, groupId, userId) {
+async function windUpMembership(tx, groupId, userId, doerId) {
   await deactivateRecurrences(
     tx,
     sql`r.group_id = ${groupId} AND r.host_id = ${userId}`,
+    doerId,
   );
-  await releaseSeats(tx, userId, {groupId});
-  await recheckOpenScreens(tx, groupId);
+  await releaseGroupSeats(tx, userId, groupId);
+  recheckAccess(tx, [userId]);
   // Their own events go with them, or a banned host could still write to the group's page.
-  await tx.run(sql`
+  const events = await tx.many(sql`
     UPDATE events SET group_id = NULL, version = version + 1
-    WHERE group_id = ${groupId} AND host_id = ${userId} AND status = 'scheduled'`);
+    WHERE group_id = ${groupId} AND host_id = ${userId} AND status = 'scheduled' RETURNING id`);
+  for (const {id} of events) announceChange(tx, 'event', id);
 }
 
 /** Ends a membership, a request or a ban in a locked group. */
-export async function dropMember(tx, group, {userId, status}) {
+export async function dropMember(tx, group, {userId, status}, doerId) {
   await tx.run(
     sql`DELETE FROM group_members WHERE group_id = ${group.id} AND user_id = ${userId}`,
   );
-  if (status === 'active') await windUpMembership(tx, group.id, userId);
+  if (status === 'active') await windUpMembership(tx, group.id, userId, doerId);
 }
 
-export async function banMember(tx, group, {userId, status}) {
+export async function banMember(tx, group, {userId, status}, doerId) {
   await tx.run(sql`
     UPDATE group_members SET status = 'banned', role = 'member'
     WHERE group_id = ${group.id} AND user_id = ${userId}`);
-  if (status === 'active') await windUpMembership(tx, group.id, userId);
+  if (status === 'active') await windUpMembership(tx, group.id, userId, doerId);
 }
 
 /** Leaves a locked group, or withdraws a request to join it. */
@@ -54,24 +46,26 @@ export async function leaveGroup(tx, group, userId) {
     );
   }
   if (!group.myStatus) return;
-  await dropMember(tx, group, {userId, status: group.myStatus});
+  await dropMember(tx, group, {userId, status: group.myStatus}, userId);
   announceChange(tx, 'group', group.id);
 }
 
 /** Events that members host themselves go on, for those who hold a seat or a link. */
 export async function deleteGroup(tx, group) {
   const ofGroup = sql`r.group_id = ${group.id}`;
-  await deactivateRecurrences(tx, ofGroup);
+  await deactivateRecurrences(tx, ofGroup, group.ownerId);
   await deleteRecurrences(tx, ofGroup);
-  await recheckOpenScreens(tx, group.id);
   const members = await tx.many(sql`
     SELECT user_id FROM group_members
     WHERE group_id = ${group.id} AND status <> 'banned' AND role <> 'owner'`);
+  const memberIds = members.map(member => member.userId);
   await tellFormerMembers(
     tx,
     group,
-    members.map(member => member.userId),
+    memberIds,
     'The owner deleted this group.',
   );
   await tx.run(sql`DELETE FROM groups WHERE id = ${group.id}`);
+  recheckAccess(tx, [group.ownerId, ...memberIds]);
+  announceChange(tx, 'group', group.id);
 }

@@ -1,6 +1,6 @@
 import {foldText} from '@tablemoot/rules/text';
 import {empty, sql} from '../platform/database.js';
-import {PAGE_SIZE, singlePage, toPage} from '../platform/paging.js';
+import {ROWS_A_PAGE, singlePage, toPage} from '../platform/paging.js';
 import {person} from '../users/people.js';
 import {selectGroups} from './membership.js';
 import {CARD_COLUMNS, presentGroupCard} from './present.js';
@@ -13,7 +13,7 @@ async function pageOfGroups(db, userId, condition, cursor) {
     ${selectGroups(userId, CARD_COLUMNS)}
     WHERE ${condition}
       ${cursor ? sql`AND (g.sort_name, g.id) > (${cursor[0]}, ${cursor[1]})` : empty}
-    ORDER BY g.sort_name, g.id LIMIT ${PAGE_SIZE + 1}`);
+    ORDER BY g.sort_name, g.id LIMIT ${ROWS_A_PAGE}`);
   return toPage(rows, {
     cursorOf: group => [group.sortName, group.id],
     present: presentGroupCard,
@@ -51,7 +51,7 @@ export async function listMembers(db, groupId, status, cursor) {
     SELECT ${person('u')} AS person, m.role, m.role_order, m.joined_at
     FROM group_members m JOIN users u ON u.id = m.user_id
     WHERE m.group_id = ${groupId} AND m.status = ${status} ${after}
-    ORDER BY m.role_order, m.joined_at, m.user_id LIMIT ${PAGE_SIZE + 1}`);
+    ORDER BY m.role_order, m.joined_at, m.user_id LIMIT ${ROWS_A_PAGE}`);
   return toPage(rows, {
     cursorOf: row => [row.roleOrder, row.joinedAt, row.person.id],
     present: row => ({

@@ -25,8 +25,8 @@ const setRole =
     await tell(tx, group, [userId], news);
   };
 
-const withFarewell = end => async (tx, group, member) => {
-  await end(tx, group, member);
+const withFarewell = end => async (tx, group, member, adminId) => {
+  await end(tx, group, member, adminId);
   await tellFormerMembers(tx, group, [member.userId], FAREWELLS[member.status]);
 };
 
@@ -64,6 +64,6 @@ export async function actOnMember(tx, adminId, {id: groupId, userId, action}) {
       "That no longer applies: this person's place in the group has changed.",
     );
   }
-  await EFFECTS[action](tx, group, member);
+  await EFFECTS[action](tx, group, member, adminId);
   announceChange(tx, 'group', group.id);
 }

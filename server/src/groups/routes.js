@@ -51,9 +51,13 @@ export function groupRoutes(app, context) {
     return readGroup(context, request.params.id, request.user.id);
   });
 
-  app.post('/api/groups/:id/invite-code', async request =>
-    presentInvite(settings, await asAdmin(request, replaceInviteCode)),
-  );
+  app.post('/api/groups/:id/invite-code', async request => {
+    const {params, user} = request;
+    const inviteCode = await createOnce(db, request, async tx =>
+      replaceInviteCode(tx, await lockGroupAsAdmin(tx, params.id, user.id)),
+    );
+    return presentInvite(settings, inviteCode);
+  });
 
   app.delete('/api/groups/:id', async (request, reply) => {
     await asAdmin(request, (tx, group) => {

@@ -6,6 +6,8 @@ import {androidAssociation, appleAssociation} from './associations.js';
 import {eventPage, MISSING_EVENT_PAGE} from './eventPage.js';
 import {sendLinkPage} from './index.js';
 
+const LINKED_TOOLS = ['fingers', 'spin', 'youngest', 'order'];
+
 export function linkPageRoutes(app, context) {
   const {db, settings} = context;
 
@@ -27,13 +29,14 @@ export function linkPageRoutes(app, context) {
     sendCalendar(reply, context, request.params.id, viewerOf(request)),
   );
 
-  app.get('/toolbox/:tool', (request, reply) =>
-    sendLinkPage(reply, {
-      title: 'The Tablemoot toolbox',
-      text: 'Pick who goes first, count rounds, track turns and keep score. It needs no account and works offline.',
-      appPath: `/toolbox/${encodeURIComponent(request.params.tool)}`,
-    }),
-  );
+  for (const tool of LINKED_TOOLS)
+    app.get(`/toolbox/${tool}`, (request, reply) =>
+      sendLinkPage(reply, {
+        title: 'The Tablemoot toolbox',
+        text: 'Pick who goes first, count rounds, track turns and keep score. It needs no account and works offline.',
+        appPath: `/toolbox/${tool}`,
+      }),
+    );
 
   app.get('/.well-known/apple-app-site-association', async () =>
     appleAssociation(settings),

@@ -1,4 +1,4 @@
-import {releaseSeats} from '../events/seats.js';
+import {releaseSeatsWithHost} from '../events/release.js';
 import {sql} from '../platform/database.js';
 import {conflict, invalid} from '../platform/errors.js';
 import {findPlayer} from '../users/players.js';
@@ -29,7 +29,7 @@ export async function blockPlayer(tx, userId, playerId) {
   await tx.run(sql`
     INSERT INTO blocks (blocker_id, blocked_id) VALUES (${userId}, ${player.id})
     ON CONFLICT DO NOTHING`);
-  await releaseSeats(tx, player.id, {hostId: userId});
+  await releaseSeatsWithHost(tx, player.id, userId);
 }
 
 export const unblockPlayer = (db, userId, playerId) =>

@@ -1,6 +1,6 @@
 import {raw, sql} from '../platform/database.js';
 import {notFound} from '../platform/errors.js';
-import {PAGE_SIZE, readCursor, toPage} from '../platform/paging.js';
+import {ROWS_A_PAGE, readCursor, toPage} from '../platform/paging.js';
 
 const DAYS_KEPT = 90;
 
@@ -17,7 +17,7 @@ export async function listNotices(db, userId, query) {
   const rows = await db.many(sql`
     SELECT ${NOTICE}, position FROM notifications n
     WHERE user_id = ${userId} AND position < ${before} AND ${IS_SHOWN}
-    ORDER BY position DESC LIMIT ${PAGE_SIZE + 1}`);
+    ORDER BY position DESC LIMIT ${ROWS_A_PAGE}`);
   return toPage(rows, {
     cursorOf: row => [row.position],
     present: ({position, ...notice}) => notice,
@@ -40,6 +40,12 @@ export const markAllRead = (db, userId) =>
   db.run(sql`
     UPDATE notifications SET read_at = now()
     WHERE user_id = ${userId} AND read_at IS NULL`);
+
+/** Erases everyone's notices about these records and their chats, other than one kind. */
+export const eraseNoticesAbout = (tx, recordIds, {sparing = null} = {}) =>
+  tx.run(sql`
+    DELETE FROM notifications
+    WHERE target ->> 'id' = ANY(${recordIds}) AND kind IS DISTINCT FROM ${sparing}`);
 
 export const forgetOldNotices = (_payload, {db}) =>
   db.run(sql`

@@ -80,7 +80,7 @@ export async function listPlans(db, groupId, query) {
       (SELECT count(*) FROM game_suggestions WHERE session_id = p.id) AS game_count
     FROM planning_sessions p LEFT JOIN date_options chosen ON chosen.id = p.final_date_option_id
     WHERE p.group_id = ${groupId} ${afterCursor}
-    ORDER BY p.status = 'open' DESC, p.created_at DESC, p.id DESC LIMIT ${PAGE_SIZE + 1}`);
+    ORDER BY p.status = 'open' DESC, p.created_at DESC, p.id DESC LIMIT ${raw(String(PAGE_SIZE + 1))}`);
   return toPage(rows, {
     cursorOf: plan => [plan.status, plan.createdAt, plan.id],
     size: PAGE_SIZE,

@@ -69,11 +69,3 @@ export async function cancelPlan(tx, plan, actor) {
   await tellMembers(tx, {plan, actor, deed: 'cancelled this plan.'});
   announceChange(tx, 'group', plan.group.id);
 }
-
-/** Nobody else could finalize a deleted account's open plans. */
-export async function cancelPlansOf(tx, user) {
-  const plans = await tx.many(sql`
-    UPDATE planning_sessions SET status = 'cancelled'
-    WHERE creator_id = ${user.id} AND status = 'open' RETURNING id`);
-  plans.forEach(plan => announceChange(tx, 'plan', plan.id));
-}

@@ -55,7 +55,11 @@ export function recurrenceRoutes(app, {db}) {
   app.post('/api/recurrences/:id/deactivate', request =>
     db.transaction(async tx => {
       const {id, groupId} = await lockAsAdmin(tx, request);
-      const cancelledCount = await deactivateRecurrences(tx, sql`r.id = ${id}`);
+      const cancelledCount = await deactivateRecurrences(
+        tx,
+        sql`r.id = ${id}`,
+        request.user.id,
+      );
       announceChange(tx, 'group', groupId);
       return {active: false, cancelledCount};
     }),

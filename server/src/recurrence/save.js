@@ -89,7 +89,7 @@ export async function updateRecurrence(tx, before, admin, changes = {}) {
       `${after.host.displayName} hosts this night, and their plan does not cover that.`,
     );
   }
-  await reviseNights(tx, before, after);
+  await reviseNights(tx, before, after, admin.id);
   await makeNights(tx, after);
   announceChange(tx, 'group', after.groupId);
 }

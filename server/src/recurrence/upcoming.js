@@ -1,4 +1,5 @@
 // What becomes of the nights already made when their recurrence changes or stops.
+// `doerId` is who asked for that, and need not be the nights' host.
 import {isDeepStrictEqual} from 'node:util';
 import {NIGHT_FIELDS} from '@tablemoot/rules/recurrence';
 import {cancelEvent} from '../events/cancel.js';
@@ -19,15 +20,16 @@ const lockUpcomingNights = (tx, condition) =>
 
 // Its date is forgotten, unlike one cancelled by hand, so that going back to
 // the old weekday does not leave four empty weeks.
-async function withdrawNight(tx, eventId) {
+async function withdrawNight(tx, eventId, doerId) {
   await cancelEvent(tx, eventId, {
     reason: 'This recurring night moved to another day.',
+    doerId,
   });
   await tx.run(sql`DELETE FROM recurrence_nights WHERE event_id = ${eventId}`);
 }
 
 /** Passes on only what changed, so that edits made to a single night survive. */
-export async function reviseNights(tx, before, after) {
+export async function reviseNights(tx, before, after, doerId) {
   const isChanged = field => !isDeepStrictEqual(before[field], after[field]);
   const details = Object.fromEntries(
     NIGHT_FIELDS.filter(isChanged).map(field => [field, after[field]]),
@@ -37,24 +39,28 @@ export async function reviseNights(tx, before, after) {
     const wasMoved =
       event.localStart !== nightOn(before, event.localDate).localStart;
     if (!wasMoved && !fallsOn(after, event.localDate)) {
-      await withdrawNight(tx, event.id);
+      await withdrawNight(tx, event.id, doerId);
       continue;
     }
     const {localStart, localEnd, startsAt} = nightOn(after, event.localDate);
     const isRetimed =
       TIMING_FIELDS.some(isChanged) && !wasMoved && startsAt > new Date();
-    await editEvent(tx, event.id, after.host.id, {
+    const changes = {
       ...details,
       ...(isRetimed && {localStart, localEnd, timezone: after.timezone}),
-    });
+    };
+    await editEvent(tx, event.id, after.host.id, changes, {doerId});
   }
 }
 
 /** Stops a locked group's recurrences, as `r`, where `condition` holds. Counts the nights cancelled. */
-export async function deactivateRecurrences(tx, condition) {
+export async function deactivateRecurrences(tx, condition, doerId) {
   const nights = await lockUpcomingNights(tx, condition);
   for (const {id} of nights)
-    await cancelEvent(tx, id, {reason: 'This recurring night was stopped.'});
+    await cancelEvent(tx, id, {
+      reason: 'This recurring night was stopped.',
+      doerId,
+    });
   await tx.run(sql`UPDATE recurrences r SET active = false WHERE ${condition}`);
   return nights.length;
 }

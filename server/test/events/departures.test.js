@@ -1,8 +1,13 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {releaseSeats} from '../../src/events/seats.js';
+import {register} from '../../src/events/registration.js';
+import {
+  releaseGroupSeats,
+  releaseSeatsWithHost,
+} from '../../src/events/release.js';
 import {sql} from '../../src/platform/database.js';
 import {formGroup} from '../groups/support.js';
+import {overlap} from '../support/overlap.js';
 import {startTestServer} from '../support/testServer.js';
 import {shiftEvent} from '../support/timeTravel.js';
 import {HOME, hostEvent, namesOf, noticesOf, signUpAll} from './support.js';
@@ -23,7 +28,7 @@ test('leaving a group releases only future seats that depended on it', async () 
   const own = await hostEvent(bo, inGroup);
   await shiftEvent(db, started.id, 'start');
 
-  await db.transaction(tx => releaseSeats(tx, bo.id, {groupId}));
+  await db.transaction(tx => releaseGroupSeats(tx, bo.id, groupId));
   assert.equal(await isIn(asMember), false);
   assert.deepEqual(await Promise.all([byLink, started, open, own].map(isIn)), [
     true,
@@ -33,13 +38,70 @@ test('leaving a group releases only future seats that depended on it', async () 
   ]);
 });
 
+test('leaving takes the invite in its body, as registering does, and can be repeated', async () => {
+  const event = await hostEvent(host, {visibility: 'private'}, [bo]);
+  const leave = () => bo.delete(event.seat, {invite: event.inviteCode});
+  assert.deepEqual(await leave(), await leave());
+});
+
 test("seats can be released at one host's events alone", async () => {
   const events = [
     await hostEvent(host, {}, [bo]),
     await hostEvent(cy, {}, [bo]),
   ];
-  await db.transaction(tx => releaseSeats(tx, bo.id, {hostId: host.id}));
+  await db.transaction(tx => releaseSeatsWithHost(tx, bo.id, host.id));
   assert.deepEqual(await Promise.all(events.map(isIn)), [false, true]);
+});
+
+test('a seat taken at the moment of a block is released, and its player told', async () => {
+  const wary = await server.signUp('Wary');
+  const event = await hostEvent(wary);
+  await overlap(
+    db,
+    tx => register(tx, event.id, bo, {}),
+    () => wary.put(`/api/blocks/${bo.id}`),
+  );
+  assert.equal(await isIn(event), false);
+  assert.deepEqual(await noticesOf(bo, event, 'seat_update'), [
+    'The host removed you from this event.',
+  ]);
+});
+
+test('the host is prompted for the address when a former member is promoted', async () => {
+  const owner = await server.signUp('Owner');
+  const group = await formGroup(owner, [bo]);
+  const event = await hostEvent(
+    owner,
+    {groupId: group.id, location: {kind: 'home'}, playerLimit: 2},
+    [cy, bo],
+  );
+  await bo.delete(`${group.path}/membership`);
+  await owner.patch(event.path, {playerLimit: 3});
+  const [latest] = await noticesOf(owner, event, 'registration');
+  assert.match(latest, /moved off the waitlist. Share your address/);
+});
+
+test("a deleted host's coming event keeps its title, unless that gives the host away", async () => {
+  const leaver = await server.signUp('Zoë Al');
+  const titles = ['Casual Catan', "ZOE's birthday", 'Azul at 77 Hidden Lane'];
+  const events = await Promise.all(
+    titles.map(title => hostEvent(leaver, {title, location: HOME}, [bo])),
+  );
+  await leaver.delete('/api/me');
+  assert.deepEqual(
+    await Promise.all(events.map(async ({path}) => (await bo.get(path)).title)),
+    ['Casual Catan', 'Game night', 'Game night'],
+  );
+});
+
+test("an earlier cancellation outlives its host's account, without their words", async () => {
+  const leaver = await server.signUp('Yorick');
+  const event = await hostEvent(leaver, {title: "Yorick's night"}, [bo]);
+  await leaver.post(`${event.path}/cancel`, {reason: 'Yorick is ill'});
+  await leaver.delete('/api/me');
+  const [notice] = (await bo.get('/api/notifications')).items;
+  assert.equal(notice.title, 'Cancelled: Game night');
+  assert.match(notice.body, /^The event on .* is off\.$/);
 });
 
 test('a deleted account cancels its events, frees its seats and leaves no name or home', async () => {

@@ -126,6 +126,16 @@ test('a move names a venue but never a home, and changes no other event', async 
   assert.deepEqual((await host.get(twin.path)).location, twin.location);
 });
 
+test('a home that was first saved as a venue is not named in the correction', async () => {
+  const event = await hostEvent(host, {location: {...HOME, kind: 'venue'}}, [
+    bo,
+  ]);
+  await host.patch(event.path, {location: HOME});
+  assert.deepEqual(await changesFor(bo, event), [
+    'The place is now a home in Portland.',
+  ]);
+});
+
 test("a new game system drops the old one's format and points", async () => {
   const {path} = await hostEvent(host, {
     gameSystem: 'warhammer40k',

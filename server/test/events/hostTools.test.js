@@ -45,6 +45,22 @@ test('a removed player frees a seat, and stays out until let back', async () => 
   assert.equal((await noticesOf(bo, event, 'seat_update')).length, 2);
 });
 
+test('letting back tells nothing of a private event to a player who cannot see it', async () => {
+  const event = await hostEvent(host, {visibility: 'private'}, [bo]);
+  const party = await event.partyPath(bo);
+  await host.delete(party);
+  await host.patch(event.path, {title: 'Surprise party'});
+  await host.post(`${party}/let-back`);
+  assert.doesNotMatch(
+    JSON.stringify(await bo.get('/api/notifications')),
+    /Surprise/,
+  );
+  assert.equal(
+    (await bo.put(event.seat, {invite: event.inviteCode})).status,
+    'going',
+  );
+});
+
 test('a walk-in takes a seat, also after the start, but never past the limit', async () => {
   const event = await hostEvent(host, {playerLimit: 2});
   await shiftEvent(server.db, event.id, 'start');

@@ -73,3 +73,11 @@ test('the association files name the app and its paths', async () => {
     ['app.tablemoot', ['AA:BB', 'CC:DD']],
   );
 });
+
+test('a toolbox link has a page only for a tool that the app can open', async () => {
+  assert.match(
+    await visitor.get('/toolbox/spin'),
+    /tablemoot:\/\/toolbox\/spin/,
+  );
+  assert.equal((await visitor.send('GET', '/toolbox/dice')).status, 404);
+});

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {seatsOf} from '@tablemoot/rules/events';
 import fc from 'fast-check';
-import {releaseSeats} from '../../src/events/seats.js';
+import {releaseAllSeats} from '../../src/events/release.js';
 import {startTestServer} from '../support/testServer.js';
 import {shiftEvent} from '../support/timeTravel.js';
 import {hostEvent, signUpAll} from './support.js';
@@ -34,7 +34,8 @@ const ACTIONS = {
   remove: onParty('DELETE', ''),
   letBack: onParty('POST', '/let-back'),
   // What a ban, a block and a deleted account all do.
-  release: (event, person) => db.transaction(tx => releaseSeats(tx, person.id)),
+  release: (event, person) =>
+    db.transaction(tx => releaseAllSeats(tx, person.id)),
 };
 
 const step = fc.record({

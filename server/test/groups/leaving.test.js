@@ -1,7 +1,11 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {sampleEvent} from '../../../dev/samples.mjs';
+import {editEvent} from '../../src/events/edit.js';
+import {register} from '../../src/events/registration.js';
+import {overlap} from '../support/overlap.js';
 import {startTestServer} from '../support/testServer.js';
+import {shiftEvent} from '../support/timeTravel.js';
 import {act, formGroup, noticesOf, rosterOf, signUpAll} from './support.js';
 
 const server = await startTestServer();
@@ -69,6 +73,43 @@ test("a banned member's open socket is told once and hears nothing more", async 
   });
   assert.equal(error.code, 'not_found');
   assert.deepEqual(banned.heard('changed'), []);
+});
+
+test('a ban also closes a finished event and a cancelled plan that are on screen', async () => {
+  const {ada, bo, group, hostEvent} = await setUp();
+  const event = await hostEvent(ada);
+  await shiftEvent(server.db, event.id, 'end');
+  const plan = await ada.post(`${group.path}/plans`, {title: 'Spring night'});
+  await ada.post(`/api/plans/${plan.id}/cancel`);
+  const socket = await server.connect(bo);
+  await socket.emitWithAck('watch', {type: 'event', id: event.id});
+  await socket.emitWithAck('watch', {type: 'plan', id: plan.id});
+
+  await act(ada, group, 'ban', bo);
+  for (const {id} of [event, plan])
+    await socket.hears('revoked', record => record.id === id);
+});
+
+test('a seat taken at the moment of a ban is released', async () => {
+  const {ada, bo, group, hostEvent} = await setUp();
+  const event = await hostEvent(ada);
+  await overlap(
+    server.db,
+    tx => register(tx, event.id, bo, {}),
+    () => act(ada, group, 'ban', bo),
+  );
+  await assert.rejects(bo.get(event.path), {status: 404});
+});
+
+test("an event moved into a group at the moment of its host's ban leaves it again", async () => {
+  const {ada, bo, group, hostEvent} = await setUp();
+  const event = await hostEvent(bo, {groupId: null});
+  await overlap(
+    server.db,
+    tx => editEvent(tx, event.id, bo.id, {groupId: group.id}),
+    () => act(ada, group, 'ban', bo),
+  );
+  assert.deepEqual((await ada.get(`${group.path}/events`)).items, []);
 });
 
 test('a ban holds against the link, search and leaving, until it is lifted', async () => {

@@ -94,3 +94,15 @@ test('bad input gets a clear refusal', async () => {
       JSON.stringify(request),
     );
 });
+
+test('a new link that is asked for twice under one Idempotency-Key is made once', async () => {
+  const owner = await server.signUp('Ada');
+  const group = await formGroup(owner);
+  const renew = () =>
+    owner.post(`${group.path}/invite-code`, undefined, {
+      'idempotency-key': 'once',
+    });
+  const first = await renew();
+  assert.notEqual(first.inviteCode, group.inviteCode);
+  assert.deepEqual(await renew(), first);
+});

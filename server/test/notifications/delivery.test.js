@@ -81,6 +81,31 @@ test('a mail job that runs twice sends once, but news folded into a notice is ma
   assert.equal(mailedKinds(person).length, 2);
 });
 
+test('mail that goes late says when its news no longer holds', async () => {
+  const person = await signUp('Ada');
+  const {id} = await host.post('/api/events', sampleEvent());
+  const seat = `/api/events/${id}/registration`;
+  async function mailPromotion() {
+    await db.transaction(tx =>
+      notify(
+        tx,
+        [person.id],
+        noticeOf('promotion', {target: {type: 'event', id}}),
+      ),
+    );
+    await server.jobsDone();
+    return server.mailbox
+      .mailFor(person.email)
+      .find(mail => mail.subject === 'promotion').text;
+  }
+  await person.put(seat);
+  await person.delete(seat);
+  assert.match(await mailPromotion(), /no longer part of this event/);
+  await person.put(seat);
+  await host.post(`/api/events/${id}/cancel`);
+  assert.match(await mailPromotion(), /This event was cancelled/);
+});
+
 test('a change that is rolled back tells nobody', async () => {
   const person = await signUp('Ada');
   await assert.rejects(

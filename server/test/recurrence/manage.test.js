@@ -102,6 +102,26 @@ test('an edit reaches upcoming nights, keeps their seats and spares what was cha
   assert.equal((await noticesOf(member, 'event_changed')).length, 1);
 });
 
+test('the host hears when another admin moves or stops their nights, but not of their own changes', async () => {
+  const {host, member, group, path} = await startRecurrence(server);
+  await act(host, group, 'promote', member);
+  await host.patch(path, {difficulty: 'advanced'});
+  await member.patch(path, {durationMinutes: 240});
+  await member.post(`${path}/deactivate`);
+  assert.deepEqual(
+    await noticesOf(host, 'event_changed'),
+    Array(4).fill('End: 22:00 → 23:00'),
+  );
+  assert.equal((await noticesOf(host, 'event_cancelled')).length, 4);
+});
+
+test('a banned host hears that their nights are off', async () => {
+  const {host, member, group} = await startRecurrence(server);
+  await act(host, group, 'hand-over', member);
+  await act(member, group, 'ban', host);
+  assert.equal((await noticesOf(host, 'event_cancelled')).length, 4);
+});
+
 test('a new pin brings its time zone to the nights', async () => {
   const {host, path, nights} = await startRecurrence(server);
   await host.patch(path, {

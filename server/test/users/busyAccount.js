@@ -32,7 +32,7 @@ async function fillProfile({db, visitor}, ada) {
 
 async function planNight(ada, group) {
   const plan = await ada.post(`${group.path}/plans`, {
-    title: 'Spring night',
+    title: `${ada.displayName}'s spring night`,
     dates: [EARLIER],
   });
   const path = `/api/plans/${plan.id}`;
@@ -46,7 +46,9 @@ async function planNight(ada, group) {
 }
 
 async function listItem(host, event, claimant) {
-  await host.post(`${event.path}/bring-items`, {name: 'Crisps'});
+  await host.post(`${event.path}/bring-items`, {
+    name: `Crisps for ${host.displayName}`,
+  });
   const [item] = (await host.get(event.path)).bringItems;
   await claimant.put(`${event.path}/bring-items/${item.id}/claim`);
 }
@@ -86,6 +88,8 @@ export async function createBusyAccount(server) {
   const plan = await planNight(ada, group);
 
   const atHome = {
+    title: `${ada.displayName}'s birthday`,
+    format: `${ada.displayName}'s rules`,
     location: HOME,
     playerLimit: 120,
     notes: `Ring for ${ada.displayName}, or write to ${ada.email}`,
@@ -97,6 +101,13 @@ export async function createBusyAccount(server) {
   });
   await listItem(ada, hosted, cy);
   const finished = await hostEvent(ada, atHome, [ben]);
+  await ada.post(`${finished.path}/players`, {
+    name: `${ada.displayName}'s gran`,
+  });
+  const atWork = await hostEvent(ada, {}, [ben]);
+  await ada.patch(atWork.path, {
+    location: {...atWork.location, label: `${ada.displayName}'s office`},
+  });
   for (const {id} of [finished, await hostEvent(ben, {}, [ada])])
     await shiftEvent(server.db, id, 'end');
 

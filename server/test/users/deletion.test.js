@@ -7,7 +7,8 @@ import {eventually} from '../support/eventually.js';
 import {startTestServer} from '../support/testServer.js';
 import {createBusyAccount} from './busyAccount.js';
 
-const server = await startTestServer();
+// With one connection, any feature that asked for a second inside a transaction would fail.
+const server = await startTestServer({env: {DATABASE_POOL_SIZE: '1'}});
 const {db} = server;
 
 /** The tables of any schema with a row that holds this text, as text or as bytes. */

@@ -4,21 +4,13 @@ import {sampleEvent} from '../../../dev/samples.mjs';
 import {lockEvent} from '../../src/events/lock.js';
 import {register} from '../../src/events/registration.js';
 import features from '../../src/features.js';
-import {sql} from '../../src/platform/database.js';
 import {deleteAccount} from '../../src/users/deleteAccount.js';
 import {noticesOf, signUpAll} from '../groups/support.js';
-import {eventually} from '../support/eventually.js';
+import {finishesOrWaits} from '../support/overlap.js';
 import {startTestServer} from '../support/testServer.js';
 
 const server = await startTestServer();
 const {db} = server;
-
-const someoneWaitsOnALock = () =>
-  eventually(() =>
-    db.one(sql`
-      SELECT pid FROM pg_stat_activity
-      WHERE datname = current_database() AND wait_event_type = 'Lock'`),
-  );
 
 test('a seat asked for from a second phone during a deletion is not left taken', async () => {
   const [ada, ben] = await signUpAll(server, ['Ada', 'Ben']);
@@ -27,7 +19,7 @@ test('a seat asked for from a second phone during a deletion is not left taken',
   const secondPhone = {
     eraseUser() {
       registering = ada.send('PUT', `/api/events/${event.id}/registration`);
-      return someoneWaitsOnALock();
+      return finishesOrWaits(db, registering);
     },
   };
 
@@ -45,7 +37,7 @@ test('a deletion gives way to a player who is registering, and then tells them',
   await db.transaction(async tx => {
     await lockEvent(tx, event.id, {userId: ben.id});
     deleting = ada.send('DELETE', '/api/me');
-    await someoneWaitsOnALock();
+    await finishesOrWaits(db, deleting);
     await register(tx, event.id, ben, {});
   });
 
