@@ -1,5 +1,3 @@
-CREATE EXTENSION IF NOT EXISTS btree_gist;
-
 -- The shape that rate-limiter-flexible expects.
 CREATE TABLE rate_limits (
   key varchar(255) PRIMARY KEY,

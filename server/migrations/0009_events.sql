@@ -52,10 +52,17 @@ CREATE TABLE events (
   version integer NOT NULL DEFAULT 1,
   created_at timestamptz NOT NULL DEFAULT now()
 ) WITH (fillfactor = 90);
-CREATE INDEX events_nearby ON events USING gist (point(lon, lat), starts_at)
-  WHERE visibility = 'public' AND status = 'scheduled';
 CREATE INDEX ON events (host_id, created_at);
 CREATE INDEX ON events (group_id, starts_at) WHERE group_id IS NOT NULL;
+
+CREATE FUNCTION half_degree(degrees float8) RETURNS integer
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN floor(degrees * 2)::integer;
+
+-- The last four columns let the index apply filters without reading the rows.
+CREATE INDEX events_nearby
+  ON events (half_degree(lat), half_degree(lon), starts_at, id, lat, lon, game_system, difficulty)
+  WHERE visibility = 'public' AND status = 'scheduled';
 
 CREATE TABLE event_tables (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
