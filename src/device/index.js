@@ -8,7 +8,7 @@ import {links} from './links';
 import {locale} from './locale';
 import {location} from './location';
 import MapView from './MapView';
-import {createNetwork} from './network';
+import {network} from './network';
 import {photoPicker} from './photoPicker';
 import {randomUint32} from './random';
 import {share} from './share';
@@ -16,10 +16,10 @@ import {tokenStore} from './tokenStore';
 
 /** All that App needs from a phone. An entry point may add `push` and `billing`. */
 export const createDeviceServices = serverUrl => ({
-  serverUrl,
+  serverUrl: serverUrl.replace(/\/+$/, ''),
   createSocket,
   tokenStore,
-  network: createNetwork(serverUrl),
+  network,
   links,
   locale,
   location,

@@ -1,13 +1,9 @@
 import NetInfo from '@react-native-community/netinfo';
 
-export function createNetwork(serverUrl) {
-  // By default NetInfo would probe a Google address.
-  NetInfo.configure({
-    reachabilityUrl: `${serverUrl}/health`,
-    reachabilityTest: async response => response.status === 200,
-  });
-  return {
-    subscribe: listener =>
-      NetInfo.addEventListener(state => listener(state.isConnected !== false)),
-  };
-}
+// NetInfo would probe a Google address. The app asks its own server instead.
+NetInfo.configure({reachabilityShouldRun: () => false});
+
+export const network = {
+  subscribe: listener =>
+    NetInfo.addEventListener(state => listener(state.isConnected !== false)),
+};
