@@ -20,6 +20,8 @@ const asPlatform = platform => ({
   haste: {...preset.haste, defaultPlatform: platform},
   roots: ['<rootDir>/test'],
   resolver: 'react-native-reanimated/jest/resolver',
+  // Metro bundles its source too. The compiled copy's worklets capture all of React Native.
+  moduleNameMapper: {'^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src'},
   transform: {'\\.(jsx|mjs)$': 'babel-jest'},
   transformIgnorePatterns: [
     `node_modules/(?!(${SHIPPED_AS_SOURCE.join('|')})/)`,

@@ -15,6 +15,12 @@ import {navigationRef, openWhenReady} from '../../src/navigation/openWhenReady';
 
 const serverUrl = process.env.TEST_SERVER_URL;
 
+// With a real server and real timers, updates arrive when they will, as on a phone,
+// and not inside act(). These tests wait for what they expect instead.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 /** A new account on the test server, which is also an API client. */
 export const signUp = (displayName, profile) =>
   signIn(serverUrl, {
