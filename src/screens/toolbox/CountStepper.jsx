@@ -1,3 +1,4 @@
+import {AccessibilityInfo} from 'react-native';
 import MinusIcon from 'react-native-heroicons/outline/MinusIcon';
 import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
 import IconButton from '../../components/IconButton';
@@ -6,22 +7,27 @@ import Text from '../../components/Text';
 
 /** "3 teams" between two buttons. Each step acts at once, so it cannot be typed. */
 export default function CountStepper({noun, value, min, max, onChange}) {
+  function stepTo(count) {
+    onChange(count);
+    AccessibilityInfo.announceForAccessibility(`${count} ${noun}`);
+  }
+
   return (
     <Row spread>
       <IconButton
         icon={MinusIcon}
         label={`Fewer ${noun}`}
         disabled={value <= min}
-        onPress={() => onChange(value - 1)}
+        onPress={() => stepTo(value - 1)}
       />
-      <Text variant="heading" aria-live="polite">
+      <Text variant="heading">
         {value} {noun}
       </Text>
       <IconButton
         icon={PlusIcon}
         label={`More ${noun}`}
         disabled={value >= max}
-        onPress={() => onChange(value + 1)}
+        onPress={() => stepTo(value + 1)}
       />
     </Row>
   );

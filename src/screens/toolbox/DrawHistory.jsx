@@ -17,9 +17,10 @@ import {
   selectDraws,
 } from '../../store/toolbox/history';
 import {spacing} from '../../theme';
+import {joinFacts} from '../../utils/wording';
 import PlayerToken from './PlayerToken';
 import {useDrawTime} from './useDrawTime';
-import {describeDraw, headlineOf, joinFacts} from './wording';
+import {describeDraw, headlineOf} from './wording';
 
 const PROMISE = `Every draw is written here before it is shown and stays for ${NIGHT_HOURS} hours, so nobody can quietly draw again.`;
 

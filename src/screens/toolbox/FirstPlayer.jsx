@@ -74,7 +74,8 @@ export default function FirstPlayer({navigation, route}) {
               variant="small"
               tone={problem ? 'warning' : 'quiet'}
               aria-live="polite">
-              {problem ?? 'Tap a name to put them in or out.'}
+              {problem ??
+                "Tap a name to put them in or out. Those who play stay in this phone's toolbox, even after you sign out."}
             </Text>
             <Row wrap>
               {names.map(name => (

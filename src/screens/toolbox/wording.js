@@ -41,5 +41,3 @@ export function describeDraw({kind, count, players}) {
     ? `${first}, then ${listNames(players.slice(1))}`
     : first;
 }
-
-export const joinFacts = (...facts) => facts.filter(Boolean).join(' · ');

@@ -2,9 +2,10 @@ import {useIsFocused} from '@react-navigation/native';
 import {StatusBar, StyleSheet} from 'react-native';
 import Column from '../../../components/Column';
 import {colors, radii, spacing, TOUCH_SIZE} from '../../../theme';
+import {joinFacts} from '../../../utils/wording';
 import Lettering, {sizeToFit} from '../Lettering';
 import Pop from '../picker/Pop';
-import {describeDraw, headlineOf, joinFacts} from '../wording';
+import {describeDraw, headlineOf} from '../wording';
 import {useStageLayout} from './useStageLayout';
 import {floodOf} from './verdict';
 

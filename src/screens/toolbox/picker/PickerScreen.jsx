@@ -7,6 +7,7 @@ import HistoryButton from './HistoryButton';
 import ResultActions from './ResultActions';
 import RosterBar from './RosterBar';
 import {useIsTyping} from './useIsTyping';
+import {useAnnouncement} from '../useAnnouncement';
 
 /** The frame of a picker that draws from the roster. `action` is its main button. */
 export default function PickerScreen({
@@ -21,6 +22,7 @@ export default function PickerScreen({
   const {result, isRunning} = picker;
   // On a small phone, the keyboard needs the room that the controls take.
   const isTyping = useIsTyping();
+  useAnnouncement(problem);
   return (
     <Screen
       surface="navy"

@@ -1,9 +1,17 @@
 import ArrowPathIcon from 'react-native-heroicons/outline/ArrowPathIcon';
+import Button from '../../../components/Button';
 import IconButton from '../../../components/IconButton';
+import Row from '../../../components/Row';
 import Screen from '../../../components/Screen';
 
-/** The frame of a plain tool. */
-export default function GameScreen({canReset, onReset, ...screen}) {
+/** The frame of a plain tool. `previous` and `next` are its two buttons' props. */
+export default function GameScreen({
+  canReset,
+  onReset,
+  previous,
+  next,
+  ...screen
+}) {
   return (
     <Screen
       surface="navy"
@@ -15,6 +23,12 @@ export default function GameScreen({canReset, onReset, ...screen}) {
           disabled={!canReset}
           onPress={onReset}
         />
+      }
+      footer={
+        <Row>
+          <Button variant="secondary" title="Previous" {...previous} />
+          <Button fill variant="accent" {...next} />
+        </Row>
       }
       {...screen}
     />

@@ -1,10 +1,6 @@
 import {useWindowDimensions} from 'react-native';
-import MinusIcon from 'react-native-heroicons/outline/MinusIcon';
-import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
 import {useDispatch, useSelector} from 'react-redux';
-import Button from '../../../components/Button';
 import Column from '../../../components/Column';
-import Row from '../../../components/Row';
 import Text from '../../../components/Text';
 import {useServices} from '../../../context/ServicesContext';
 import {
@@ -43,25 +39,12 @@ export default function RoundCounter() {
       title="Round counter"
       canReset={round > 1}
       onReset={reset}
-      footer={
-        <Row>
-          <Button
-            variant="secondary"
-            icon={MinusIcon}
-            title="Previous"
-            disabled={round === 1}
-            onPress={() => step(-1)}
-          />
-          <Button
-            fill
-            variant="accent"
-            icon={PlusIcon}
-            title="Next round"
-            disabled={round === LAST_ROUND}
-            onPress={() => step(1)}
-          />
-        </Row>
-      }>
+      previous={{disabled: round === 1, onPress: () => step(-1)}}
+      next={{
+        title: 'Next round',
+        disabled: round === LAST_ROUND,
+        onPress: () => step(1),
+      }}>
       <Column fill centred accessible>
         <Text variant="display" tone="quiet">
           Round

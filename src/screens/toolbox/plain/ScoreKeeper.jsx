@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
-import Button from '../../../components/Button';
 import Row from '../../../components/Row';
 import ScrollBody from '../../../components/ScrollBody';
 import Text from '../../../components/Text';
@@ -24,6 +23,7 @@ import RosterLink from './RosterLink';
 import ScoreRow from './ScoreRow';
 import {useGamePlayers} from './useGamePlayers';
 import {useSitting} from './useSitting';
+import {useAnnouncement} from '../useAnnouncement';
 
 export default function ScoreKeeper() {
   const game = useSelector(selectScores);
@@ -36,6 +36,8 @@ export default function ScoreKeeper() {
   const [chosenRound, setRound] = useState(lastRound);
   const round = Math.min(chosenRound, lastRound);
   const totals = players.map(player => totalOf(rounds, player));
+  const heading = `Round ${round + 1} of ${rounds.length}`;
+  useAnnouncement(heading);
 
   function nextRound() {
     if (round === lastRound) dispatch(scoreRoundAdded());
@@ -69,32 +71,19 @@ export default function ScoreKeeper() {
       title="Score keeper"
       canReset={Boolean(game.players) || lastRound > 0}
       onReset={reset}
-      footer={
-        <Row>
-          <Button
-            variant="secondary"
-            title="Previous"
-            disabled={round === 0}
-            onPress={() => setRound(round - 1)}
-          />
-          <Button
-            fill
-            variant="accent"
-            title="Next round"
-            disabled={round === MAX_ROUNDS - 1}
-            onPress={nextRound}
-          />
-        </Row>
-      }>
+      previous={{disabled: round === 0, onPress: () => setRound(round - 1)}}
+      next={{
+        title: 'Next round',
+        disabled: round === MAX_ROUNDS - 1,
+        onPress: nextRound,
+      }}>
       <ScrollBody gap="sm">
         <RosterChange players={players} onAdopt={adopt} />
         <Row spread>
           <Text variant="label" tone="quiet">
             Totals
           </Text>
-          <Text variant="heading" aria-live="polite">
-            Round {round + 1} of {rounds.length}
-          </Text>
+          <Text variant="heading">{heading}</Text>
         </Row>
         {players.map((player, index) => (
           <ScoreRow

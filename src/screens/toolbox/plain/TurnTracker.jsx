@@ -1,8 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import Button from '../../../components/Button';
 import ListRow from '../../../components/ListRow';
-import Row from '../../../components/Row';
 import {useServices} from '../../../context/ServicesContext';
 import {
   isUnderWay,
@@ -58,17 +56,8 @@ export default function TurnTracker() {
           caption={`to play · round ${game.round}`}
         />
       }
-      footer={
-        <Row>
-          <Button
-            variant="secondary"
-            title="Previous"
-            disabled={!isUnderWay(game)}
-            onPress={() => pass(-1)}
-          />
-          <Button fill variant="accent" title="Next" onPress={() => pass(1)} />
-        </Row>
-      }>
+      previous={{disabled: !isUnderWay(game), onPress: () => pass(-1)}}
+      next={{title: 'Next', onPress: () => pass(1)}}>
       <SortablePlayers
         players={players}
         markedId={current.id}

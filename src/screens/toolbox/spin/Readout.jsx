@@ -5,9 +5,9 @@ import {scheduleOnRN} from 'react-native-worklets';
 import Column from '../../../components/Column';
 import Text from '../../../components/Text';
 import {useServices} from '../../../context/ServicesContext';
+import {joinFacts} from '../../../utils/wording';
 import NamePlate, {usePlateHeight} from '../NamePlate';
 import Pop from '../picker/Pop';
-import {joinFacts} from '../wording';
 
 // Ticks any closer than this blur into a buzz.
 const SHORTEST_TICK_MS = 60;

@@ -3,11 +3,12 @@ import Column from '../../../components/Column';
 import ScrollBody from '../../../components/ScrollBody';
 import Text from '../../../components/Text';
 import {radii, spacing} from '../../../theme';
+import {joinFacts} from '../../../utils/wording';
 import Lettering, {sizeToFit} from '../Lettering';
 import Confetti from '../picker/Confetti';
 import Pop from '../picker/Pop';
 import PlayerToken from '../PlayerToken';
-import {headlineOf, joinFacts, paintOf} from '../wording';
+import {headlineOf, paintOf} from '../wording';
 
 export default function WinnerPanel({result, drawnAt}) {
   const {width, height} = useWindowDimensions();
