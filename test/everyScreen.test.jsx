@@ -77,6 +77,7 @@ const SCREENS = {
   PlayerCollection: [/^\d+ games$/, about('person')],
   RandomGame: ['Pick a game'],
   Decks: ['Elves'],
+  DeckEditor: ['New deck'],
   Deck: ['No cards yet', about('deck')],
   AddCards: ['Search Scryfall', about('deck')],
   GuestToolbox: ['Finger chooser', signedOut()],
