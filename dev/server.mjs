@@ -13,6 +13,7 @@ export async function startDevServer(env, {onMail, ...services} = {}) {
     settings: readSettings({
       HOST: '127.0.0.1',
       LOG_LEVEL: 'warn',
+      SUPPORT_EMAIL: 'support@tablemoot.example',
       ...providers.env,
       ...env,
     }),

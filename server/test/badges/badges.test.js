@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {sampleEvent} from '../../../dev/samples.mjs';
-import {noticesOf, signUpAll} from '../groups/support.js';
+import {noticesOf, signUpAll} from '../support/people.js';
 import {startTestServer} from '../support/testServer.js';
 import {shiftEvent} from '../support/timeTravel.js';
 

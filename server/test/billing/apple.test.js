@@ -14,8 +14,8 @@ import {
 } from './support.js';
 import {AUTHORITY, createTestChain, END_ENTITY} from './testChain.js';
 
-const store = createTestChain();
-const impostor = createTestChain();
+const store = await createTestChain();
+const impostor = await createTestChain();
 const {root} = store;
 // The verifiers that the production entry point builds.
 const server = await startTestServer({
@@ -101,14 +101,12 @@ for (const [name, sign] of Object.entries({
     impostor.sign(sold, [impostor.leaf, store.intermediate, root]),
   'the right chain and a wrong key': sold =>
     impostor.sign(sold, [store.leaf, store.intermediate, root]),
-  'a leaf that is not for receipts': createTestChain({
-    root,
-    leafExtensions: END_ENTITY,
-  }).sign,
-  "an intermediate that is not the store's": createTestChain({
-    root,
-    intermediateExtensions: AUTHORITY,
-  }).sign,
+  'a leaf that is not for receipts': (
+    await createTestChain({root, leafExtensions: END_ENTITY})
+  ).sign,
+  "an intermediate that is not the store's": (
+    await createTestChain({root, intermediateExtensions: AUTHORITY})
+  ).sign,
   'a short chain': sold => store.sign(sold, [store.leaf]),
   'no signature': sold => `${encode({alg: 'none'})}.${encode(sold)}.`,
   'no structure at all': () => 'paid, honest',

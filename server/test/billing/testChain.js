@@ -1,50 +1,62 @@
-import {execFileSync} from 'node:child_process';
-import {createPrivateKey, randomUUID, X509Certificate} from 'node:crypto';
-import {mkdtempSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
+import {randomUUID, subtle} from 'node:crypto';
+import {mkdtempSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {after} from 'node:test';
+import {
+  BasicConstraintsExtension,
+  Extension,
+  X509CertificateGenerator,
+} from '@peculiar/x509';
 import {CompactSign} from 'jose';
+import {daysFromNow} from './support.js';
 
-export const AUTHORITY = 'basicConstraints=critical,CA:TRUE';
-export const END_ENTITY = 'basicConstraints=critical,CA:FALSE';
-const STORE_INTERMEDIATE = `${AUTHORITY}\n1.2.840.113635.100.6.2.1=DER:0500`;
-const RECEIPT_SIGNER = `${END_ENTITY}\n1.2.840.113635.100.6.11.1=DER:0500`;
+const ALGORITHM = {name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256'};
+const DER_NULL = Uint8Array.of(5, 0);
+const marker = id => new Extension(id, false, DER_NULL);
+
+export const AUTHORITY = [new BasicConstraintsExtension(true)];
+export const END_ENTITY = [new BasicConstraintsExtension(false)];
+const STORE_INTERMEDIATE = [...AUTHORITY, marker('1.2.840.113635.100.6.2.1')];
+const RECEIPT_SIGNER = [...END_ENTITY, marker('1.2.840.113635.100.6.11.1')];
 
 const folder = mkdtempSync(join(tmpdir(), 'tablemoot-chain-'));
 after(() => rmSync(folder, {recursive: true}));
 
-const openssl = command =>
-  execFileSync('openssl', command.split(' '), {cwd: folder, stdio: 'pipe'});
-
-function issue(name, extensions, issuer) {
-  const id = randomUUID();
-  const path = suffix => join(folder, `${id}.${suffix}`);
-  const signer = issuer
-    ? `-CA ${issuer.id}.pem -CAkey ${issuer.id}.key -set_serial 1`
-    : `-signkey ${id}.key`;
-  writeFileSync(path('ext'), extensions);
-  openssl(`ecparam -name prime256v1 -genkey -noout -out ${id}.key`);
-  openssl(`req -new -key ${id}.key -subj /CN=${name} -out ${id}.csr`);
-  openssl(
-    `x509 -req -in ${id}.csr ${signer} -sha256 -days 2 -extfile ${id}.ext -out ${id}.pem`,
+async function issue(name, extensions, issuer) {
+  const subject = `CN=${name}`;
+  const {publicKey, privateKey: key} = await subtle.generateKey(
+    ALGORITHM,
+    false,
+    ['sign', 'verify'],
   );
-  return {
-    id,
-    file: path('pem'),
-    der: new X509Certificate(readFileSync(path('pem'))).raw.toString('base64'),
-    key: createPrivateKey(readFileSync(path('key'))),
-  };
+  const certificate = await X509CertificateGenerator.create({
+    subject,
+    issuer: issuer?.subject ?? subject,
+    notAfter: daysFromNow(2),
+    extensions,
+    publicKey,
+    signingKey: issuer?.key ?? key,
+    signingAlgorithm: ALGORITHM,
+  });
+  const file = join(folder, `${randomUUID()}.pem`);
+  writeFileSync(file, certificate.toString('pem'));
+  return {subject, key, file, der: certificate.toString('base64')};
 }
 
 /** Fresh certificates shaped like the App Store's, and a way to sign with them. */
-export function createTestChain({
-  root = issue('Root', AUTHORITY),
+export async function createTestChain({
+  root,
   intermediateExtensions = STORE_INTERMEDIATE,
   leafExtensions = RECEIPT_SIGNER,
 } = {}) {
-  const intermediate = issue('Intermediate', intermediateExtensions, root);
-  const leaf = issue('Signer', leafExtensions, intermediate);
+  root ??= await issue('Root', AUTHORITY);
+  const intermediate = await issue(
+    'Intermediate',
+    intermediateExtensions,
+    root,
+  );
+  const leaf = await issue('Signer', leafExtensions, intermediate);
   const sign = (payload, shown = [leaf, intermediate, root]) =>
     new CompactSign(Buffer.from(JSON.stringify(payload)))
       .setProtectedHeader({alg: 'ES256', x5c: shown.map(({der}) => der)})

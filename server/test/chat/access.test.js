@@ -4,7 +4,8 @@ import {sampleEvent} from '../../../dev/samples.mjs';
 import {findVisibleMessage} from '../../src/chat/history.js';
 import {sql} from '../../src/platform/database.js';
 import {userRoom} from '../../src/platform/realtime.js';
-import {act, formGroup, noticesOf, signUpAll} from '../groups/support.js';
+import {act, formGroup} from '../groups/support.js';
+import {noticesOf, signUpAll} from '../support/people.js';
 import {startTestServer} from '../support/testServer.js';
 import {bodiesOf, enter, historyPath, roomOf} from './support.js';
 

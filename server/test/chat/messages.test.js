@@ -4,8 +4,9 @@ import {test} from 'node:test';
 import {MESSAGES_A_MINUTE} from '@tablemoot/rules/chat';
 import {announceMessages} from '../../src/chat/notices.js';
 import {sql} from '../../src/platform/database.js';
-import {formGroup, noticesOf, signUpAll} from '../groups/support.js';
+import {formGroup} from '../groups/support.js';
 import {eventually} from '../support/eventually.js';
+import {noticesOf, signUpAll} from '../support/people.js';
 import {startTestServer} from '../support/testServer.js';
 import {bodiesOf, enter, historyPath, roomOf} from './support.js';
 

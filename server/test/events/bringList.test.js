@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {MOST_BRING_ITEMS} from '@tablemoot/rules/events';
+import {signUpAll} from '../support/people.js';
 import {startTestServer} from '../support/testServer.js';
-import {hostEvent, signUpAll} from './support.js';
+import {hostEvent} from './support.js';
 
 const server = await startTestServer();
 const pro = await server.signUp('Ada', {tier: 'pro'});
-const [bo, cy, di] = await signUpAll(server, 'Bo', 'Cy', 'Di');
+const [bo, cy, di] = await signUpAll(server, ['Bo', 'Cy', 'Di']);
 
 async function eventNeedingSnacks() {
   const event = await hostEvent(pro, {playerLimit: 3}, [bo, cy, di]);

@@ -2,11 +2,12 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {resolveSchedule} from '../../src/events/schedule.js';
 import {sql} from '../../src/platform/database.js';
+import {signUpAll} from '../support/people.js';
 import {startTestServer} from '../support/testServer.js';
-import {hostEvent, readCalendar, signUpAll} from './support.js';
+import {hostEvent, readCalendar} from './support.js';
 
 const server = await startTestServer();
-const [host, bo, cy] = await signUpAll(server, 'Ada', 'Bo', 'Cy');
+const [host, bo, cy] = await signUpAll(server, ['Ada', 'Bo', 'Cy']);
 const fileOf = (person, event) => person.get(`${event.path}/calendar.ics`);
 const calendarOf = async (person, event) =>
   readCalendar(await fileOf(person, event));

@@ -8,13 +8,14 @@ import {
 import {sql} from '../../src/platform/database.js';
 import {formGroup} from '../groups/support.js';
 import {overlap} from '../support/overlap.js';
+import {noticesOf, signUpAll} from '../support/people.js';
 import {startTestServer} from '../support/testServer.js';
 import {shiftEvent} from '../support/timeTravel.js';
-import {HOME, hostEvent, namesOf, noticesOf, signUpAll} from './support.js';
+import {HOME, hostEvent, namesOf} from './support.js';
 
 const server = await startTestServer();
 const {db} = server;
-const [host, bo, cy] = await signUpAll(server, 'Ada', 'Bo', 'Cy');
+const [host, bo, cy] = await signUpAll(server, ['Ada', 'Bo', 'Cy']);
 const isIn = async event => Boolean(await event.partyOf(bo));
 
 test('leaving a group releases only future seats that depended on it', async () => {
@@ -62,7 +63,7 @@ test('a seat taken at the moment of a block is released, and its player told', a
     () => wary.put(`/api/blocks/${bo.id}`),
   );
   assert.equal(await isIn(event), false);
-  assert.deepEqual(await noticesOf(bo, event, 'seat_update'), [
+  assert.deepEqual(await noticesOf(bo, 'seat_update', event), [
     'The host removed you from this event.',
   ]);
 });
@@ -77,7 +78,7 @@ test('the host is prompted for the address when a former member is promoted', as
   );
   await bo.delete(`${group.path}/membership`);
   await owner.patch(event.path, {playerLimit: 3});
-  const [latest] = await noticesOf(owner, event, 'registration');
+  const [latest] = await noticesOf(owner, 'registration', event);
   assert.match(latest, /moved off the waitlist. Share your address/);
 });
 
@@ -124,7 +125,7 @@ test('a deleted account cancels its events, frees its seats and leaves no name o
     [finished.status, finished.goingCount, cancelled.status],
     ['completed', 2, 'cancelled'],
   );
-  assert.equal((await noticesOf(bo, upcoming, 'event_cancelled')).length, 1);
+  assert.equal((await noticesOf(bo, 'event_cancelled', upcoming)).length, 1);
   assert.deepEqual(namesOf((await host.get(joined.path)).attendees), [
     'Ada',
     'Cy',

@@ -2,14 +2,14 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {dayFromNow} from '../../../dev/samples.mjs';
 import {sql} from '../../src/platform/database.js';
+import {noticesOf, signUpAll} from '../support/people.js';
 import {PINS} from '../support/smallGazetteer.js';
 import {startTestServer} from '../support/testServer.js';
 import {shiftEvent} from '../support/timeTravel.js';
-import {HOME, hostEvent, namesOf, noticesOf, signUpAll} from './support.js';
+import {HOME, hostEvent, namesOf} from './support.js';
 
 const server = await startTestServer();
-const [host, ...players] = await signUpAll(
-  server,
+const [host, ...players] = await signUpAll(server, [
   'Ada',
   'Bo',
   'Cy',
@@ -17,10 +17,10 @@ const [host, ...players] = await signUpAll(
   'Ed',
   'Flo',
   'Gus',
-);
+]);
 const [bo, cy] = players;
 const day = dayFromNow(7);
-const changesFor = (person, event) => noticesOf(person, event, 'event_changed');
+const changesFor = (person, event) => noticesOf(person, 'event_changed', event);
 
 test('a change says what changed, once, to going and waiting players', async () => {
   const event = await hostEvent(host, {playerLimit: 2, title: 'Moved'}, [
@@ -77,7 +77,7 @@ test('a limit raised from 4 to 6 promotes and tells the first two of three', asy
     [['Ed', 'Flo'], ['Gus']],
   );
   const told = await Promise.all(
-    players.map(player => noticesOf(player, event, 'promotion')),
+    players.map(player => noticesOf(player, 'promotion', event)),
   );
   assert.deepEqual(
     told.map(notices => notices.length),

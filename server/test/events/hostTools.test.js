@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {noticesOf, signUpAll} from '../support/people.js';
 import {startTestServer} from '../support/testServer.js';
 import {shiftEvent} from '../support/timeTravel.js';
-import {HOME, hostEvent, namesOf, noticesOf, signUpAll} from './support.js';
+import {HOME, hostEvent, namesOf} from './support.js';
 
 const server = await startTestServer();
-const [host, bo, cy] = await signUpAll(server, 'Ada', 'Bo', 'Cy');
+const [host, bo, cy] = await signUpAll(server, ['Ada', 'Bo', 'Cy']);
 
 test('cancelling tells going and waiting players why, once, and closes the event', async () => {
   const event = await hostEvent(host, {playerLimit: 2}, [bo, cy]);
@@ -16,7 +17,7 @@ test('cancelling tells going and waiting players why, once, and closes the event
     ['cancelled', 'Snowed in'],
   );
   for (const player of [bo, cy]) {
-    const [notice, ...more] = await noticesOf(player, event, 'event_cancelled');
+    const [notice, ...more] = await noticesOf(player, 'event_cancelled', event);
     assert.match(notice, /at 19:00 is off\.\nSnowed in$/);
     assert.deepEqual(more, []);
   }
@@ -42,7 +43,7 @@ test('a removed player frees a seat, and stays out until let back', async () => 
 
   await host.post(`${party}/let-back`);
   assert.equal((await bo.put(event.seat)).status, 'waitlist');
-  assert.equal((await noticesOf(bo, event, 'seat_update')).length, 2);
+  assert.equal((await noticesOf(bo, 'seat_update', event)).length, 2);
 });
 
 test('letting back tells nothing of a private event to a player who cannot see it', async () => {
@@ -85,7 +86,7 @@ test("a public home's address is shared by the host, and lost on leaving", async
   const addressFor = async player =>
     (await player.get(event.path)).location.address;
   assert.match(
-    (await noticesOf(host, event, 'registration'))[0],
+    (await noticesOf(host, 'registration', event))[0],
     /Share your address/,
   );
   await bo.patch(event.seat, {addressShared: true});
@@ -104,7 +105,7 @@ test("a public home's address is shared by the host, and lost on leaving", async
   );
   await host.patch(event.path, {playerLimit: 3});
   assert.match(
-    (await noticesOf(host, event, 'registration'))[0],
+    (await noticesOf(host, 'registration', event))[0],
     /off the waitlist\. Share your address/,
   );
 });

@@ -3,12 +3,13 @@ import {test} from 'node:test';
 import {dayFromNow} from '../../../dev/samples.mjs';
 import {listGroupEvents} from '../../src/events/lists.js';
 import {formGroup} from '../groups/support.js';
+import {signUpAll} from '../support/people.js';
 import {startTestServer} from '../support/testServer.js';
 import {shiftEvent} from '../support/timeTravel.js';
-import {hostEvent, signUpAll} from './support.js';
+import {hostEvent} from './support.js';
 
 const server = await startTestServer();
-const [ada, bo, cy, di] = await signUpAll(server, 'Ada', 'Bo', 'Cy', 'Di');
+const [ada, bo, cy, di] = await signUpAll(server, ['Ada', 'Bo', 'Cy', 'Di']);
 const titlesOf = ({items}) => items.map(event => event.title);
 const inDays = (days, title, fields) => ({
   title,

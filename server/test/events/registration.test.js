@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {sql} from '../../src/platform/database.js';
+import {signUpAll} from '../support/people.js';
 import {startTestServer} from '../support/testServer.js';
 import {shiftEvent} from '../support/timeTravel.js';
-import {hostEvent, namesOf, signUpAll} from './support.js';
+import {hostEvent, namesOf} from './support.js';
 
 const server = await startTestServer();
-const [host, bo, cy, di] = await signUpAll(server, 'Ada', 'Bo', 'Cy', 'Di');
+const [host, bo, cy, di] = await signUpAll(server, ['Ada', 'Bo', 'Cy', 'Di']);
 
 test('a full event waitlists, and a freed seat promotes by socket, inbox and mail', async () => {
   const event = await hostEvent(host, {playerLimit: 2});

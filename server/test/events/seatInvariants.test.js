@@ -3,13 +3,14 @@ import {test} from 'node:test';
 import {seatsOf} from '@tablemoot/rules/events';
 import fc from 'fast-check';
 import {releaseAllSeats} from '../../src/events/release.js';
+import {signUpAll} from '../support/people.js';
 import {startTestServer} from '../support/testServer.js';
 import {shiftEvent} from '../support/timeTravel.js';
-import {hostEvent, signUpAll} from './support.js';
+import {hostEvent} from './support.js';
 
 const server = await startTestServer();
 const {db} = server;
-const people = await signUpAll(server, 'Ada', 'Bo', 'Cy', 'Di', 'Ed', 'Flo');
+const people = await signUpAll(server, ['Ada', 'Bo', 'Cy', 'Di', 'Ed', 'Flo']);
 const [host, ...players] = people;
 
 const onParty =

@@ -28,19 +28,8 @@ export async function hostEvent(host, fields, players = []) {
   return {...event, path, seat, partyOf, partyPath};
 }
 
-export const signUpAll = (server, ...names) =>
-  Promise.all(names.map(name => server.signUp(name)));
-
 export const namesOf = parties =>
   parties.map(party => party.user?.displayName ?? party.name);
-
-/** The bodies of a person's notices of one kind about an event, newest first. */
-export async function noticesOf(person, event, kind) {
-  const {items} = await person.get('/api/notifications');
-  return items
-    .filter(notice => notice.target.id === event.id && notice.kind === kind)
-    .map(notice => notice.body);
-}
 
 /** Reads a calendar file's event with a parser that shares no code with the writer. */
 export function readCalendar(file) {

@@ -2,11 +2,12 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {seatsOf} from '@tablemoot/rules/events';
 import {sql} from '../../src/platform/database.js';
+import {signUpAll} from '../support/people.js';
 import {startTestServer} from '../support/testServer.js';
-import {hostEvent, signUpAll} from './support.js';
+import {hostEvent} from './support.js';
 
 const server = await startTestServer();
-const [host, bo, cy] = await signUpAll(server, 'Ada', 'Bo', 'Cy');
+const [host, bo, cy] = await signUpAll(server, ['Ada', 'Bo', 'Cy']);
 await server.db.run(
   sql`INSERT INTO games (id, name) VALUES (13, 'Catan'), (822, 'Carcassonne')`,
 );

@@ -4,14 +4,15 @@ import {reminderTime} from '@tablemoot/rules/events';
 import {dayFromNow} from '../../../dev/samples.mjs';
 import {completeEvent, remindEvent} from '../../src/events/timers.js';
 import {sql} from '../../src/platform/database.js';
+import {noticesOf, signUpAll} from '../support/people.js';
 import {startTestServer} from '../support/testServer.js';
 import {shiftEvent} from '../support/timeTravel.js';
-import {HOME, hostEvent, noticesOf, signUpAll} from './support.js';
+import {HOME, hostEvent} from './support.js';
 
 const server = await startTestServer();
 const {db} = server;
-const [host, bo, cy] = await signUpAll(server, 'Ada', 'Bo', 'Cy');
-const remindersFor = (person, event) => noticesOf(person, event, 'reminder');
+const [host, bo, cy] = await signUpAll(server, ['Ada', 'Bo', 'Cy']);
+const remindersFor = (person, event) => noticesOf(person, 'reminder', event);
 
 async function badgeActionsOf(event) {
   const actions = await db.many(sql`

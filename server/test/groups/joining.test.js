@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {sql} from '../../src/platform/database.js';
+import {noticesOf, signUpAll} from '../support/people.js';
 import {startTestServer} from '../support/testServer.js';
-import {act, formGroup, noticesOf, rosterOf, signUpAll} from './support.js';
+import {act, formGroup, rosterOf} from './support.js';
 
 const server = await startTestServer();
 const meet = () => signUpAll(server, ['Ada', 'Bo', 'Cy'], {tier: 'basic'});
@@ -37,7 +38,7 @@ test('a code works as typed or pasted, and a repeat changes nothing', async () =
     ),
   );
   assert.equal((await join(ada, group)).role, 'owner');
-  assert.deepEqual(await noticesOf(ada), ['Bo joined.']);
+  assert.deepEqual(await noticesOf(ada, 'group'), ['Bo joined.']);
 });
 
 test('an invite-only group does not exist for a stranger', async () => {
@@ -66,7 +67,7 @@ test('a request group makes everyone wait for an admin, link or not', async () =
   assert.equal((await cy.put(`${group.path}/membership`)).status, 'pending');
   await assert.rejects(rosterOf(bo, group), {status: 404});
   assert.equal((await ada.get(group.path)).requestCount, 2);
-  assert.deepEqual(await noticesOf(ada), [
+  assert.deepEqual(await noticesOf(ada, 'group'), [
     'Cy asked to join.',
     'Bo asked to join.',
   ]);
@@ -80,8 +81,12 @@ test('a request group makes everyone wait for an admin, link or not', async () =
   await act(ada, group, 'decline', cy);
 
   assert.equal((await join(bo, group)).status, 'active');
-  assert.deepEqual(await noticesOf(bo), ['Your request to join was approved.']);
-  assert.deepEqual(await noticesOf(cy), ['Your request to join was declined.']);
+  assert.deepEqual(await noticesOf(bo, 'group'), [
+    'Your request to join was approved.',
+  ]);
+  assert.deepEqual(await noticesOf(cy, 'group'), [
+    'Your request to join was declined.',
+  ]);
 });
 
 test('opening a group lets in those who still wait', async () => {

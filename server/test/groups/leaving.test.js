@@ -4,9 +4,10 @@ import {sampleEvent} from '../../../dev/samples.mjs';
 import {editEvent} from '../../src/events/edit.js';
 import {register} from '../../src/events/registration.js';
 import {overlap} from '../support/overlap.js';
+import {noticesOf, signUpAll} from '../support/people.js';
 import {startTestServer} from '../support/testServer.js';
 import {shiftEvent} from '../support/timeTravel.js';
-import {act, formGroup, noticesOf, rosterOf, signUpAll} from './support.js';
+import {act, formGroup, rosterOf} from './support.js';
 
 const server = await startTestServer();
 
@@ -149,7 +150,9 @@ test('deleting a group tells its members and keeps their events', async () => {
   await ada.delete(group.path);
   await assert.rejects(ada.get(`/api/plans/${plan.id}`), {status: 404});
   await assert.rejects(bo.get(group.path), {status: 404});
-  assert.deepEqual(await noticesOf(bo), ['The owner deleted this group.']);
+  assert.deepEqual(await noticesOf(bo, 'group'), [
+    'The owner deleted this group.',
+  ]);
   const {status, groupId} = await bo.get(event.path);
   assert.deepEqual([status, groupId], ['scheduled', null]);
 });

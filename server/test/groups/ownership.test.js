@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {noticesOf, signUpAll} from '../support/people.js';
 import {startTestServer} from '../support/testServer.js';
-import {act, formGroup, noticesOf, rosterOf, signUpAll} from './support.js';
+import {act, formGroup, rosterOf} from './support.js';
 
 const server = await startTestServer();
 const meet = () => signUpAll(server, ['Ada', 'Bo', 'Cy', 'Di']);
@@ -84,7 +85,7 @@ test('admins manage members, and only the owner manages admins', async () => {
     'Cy: admin',
     'Bo: member',
   ]);
-  assert.deepEqual(await noticesOf(bo), [
+  assert.deepEqual(await noticesOf(bo, 'group'), [
     'You are no longer an admin.',
     'You are now an admin.',
   ]);
@@ -107,7 +108,10 @@ test("a deleted owner's group passes to its longest-serving admin, else member, 
     await leaver.delete('/api/me');
     const {myRole, ownerId} = await heir.get(group.path);
     assert.deepEqual([myRole, ownerId], ['owner', heir.id]);
-    assert.equal((await noticesOf(heir))[0], 'You now own this group.');
+    assert.equal(
+      (await noticesOf(heir, 'group'))[0],
+      'You now own this group.',
+    );
   }
   await di.delete('/api/me');
   await assert.rejects(waiting.get(group.path), {status: 404});

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
+import {signUpAll} from '../support/people.js';
 import {startTestServer} from '../support/testServer.js';
-import {formGroup, signUpAll} from './support.js';
+import {formGroup} from './support.js';
 
 const server = await startTestServer();
 const [ada, bo] = await signUpAll(server, ['Ada', 'Bo'], {tier: 'pro'});

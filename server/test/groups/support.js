@@ -13,16 +13,6 @@ export async function formGroup(owner, members = [], fields) {
 export const act = (admin, group, action, member) =>
   admin.post(`${group.path}/members/${member.id}/${action}`);
 
-export async function noticesOf(person, kind = 'group') {
-  const {items} = await person.get('/api/notifications');
-  return items
-    .filter(notice => notice.kind === kind)
-    .map(notice => notice.body);
-}
-
-export const signUpAll = (server, names, options) =>
-  Promise.all(names.map(name => server.signUp(name, options)));
-
 /** Each listed person as "Ada: owner". */
 export async function rosterOf(viewer, group, status = 'active') {
   const {items} = await viewer.get(`${group.path}/members?status=${status}`);

@@ -4,7 +4,7 @@ import {test} from 'node:test';
 import {sampleEvent} from '../../../dev/samples.mjs';
 import {listReports} from '../../src/moderation/reports.js';
 import {bodiesOf, enter, historyPath, roomOf} from '../chat/support.js';
-import {noticesOf, signUpAll} from '../groups/support.js';
+import {noticesOf, signUpAll} from '../support/people.js';
 import {startTestServer} from '../support/testServer.js';
 
 const server = await startTestServer();

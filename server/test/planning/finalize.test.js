@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {sql} from '../../src/platform/database.js';
 import {roomOf} from '../chat/support.js';
-import {noticesOf} from '../groups/support.js';
+import {noticesOf} from '../support/people.js';
 import {startTestServer} from '../support/testServer.js';
 import {CATAN, EARLIER, finalDetails, LATER, startPlan} from './support.js';
 

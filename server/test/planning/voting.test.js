@@ -4,7 +4,8 @@ import {test} from 'node:test';
 import {MOST_DATES, MOST_OPEN_PLANS} from '@tablemoot/rules/planning';
 import {dayFromNow} from '../../../dev/samples.mjs';
 import {enter, roomOf} from '../chat/support.js';
-import {act, formGroup, noticesOf} from '../groups/support.js';
+import {act, formGroup} from '../groups/support.js';
+import {noticesOf} from '../support/people.js';
 import {startTestServer} from '../support/testServer.js';
 import {AZUL, CATAN, EARLIER, LATER, startPlan} from './support.js';
 

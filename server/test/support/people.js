@@ -16,3 +16,17 @@ export async function signUp(
   await db.run(sql`UPDATE users SET tier = ${tier} WHERE id = ${person.id}`);
   return {...person, tier};
 }
+
+export const signUpAll = (server, names, options) =>
+  Promise.all(names.map(name => signUp(server, name, options)));
+
+/** The bodies of a person's notices of one kind, newest first: all, or those about one record. */
+export async function noticesOf(person, kind, record) {
+  const {items} = await person.get('/api/notifications');
+  return items
+    .filter(
+      notice =>
+        notice.kind === kind && (!record || notice.target.id === record.id),
+    )
+    .map(notice => notice.body);
+}

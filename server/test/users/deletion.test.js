@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {raw, sql} from '../../src/platform/database.js';
-import {HOME, namesOf, noticesOf} from '../events/support.js';
+import {HOME, namesOf} from '../events/support.js';
 import {rosterOf} from '../groups/support.js';
 import {eventually} from '../support/eventually.js';
+import {noticesOf} from '../support/people.js';
 import {startTestServer} from '../support/testServer.js';
 import {createBusyAccount} from './busyAccount.js';
 
@@ -109,7 +110,7 @@ test('deleting an account that used every feature', async t => {
     'cancels its events and plans, and tells the players',
     async () => {
       assert.equal((await cy.get(hosted.path)).status, 'cancelled');
-      assert.equal((await noticesOf(cy, hosted, 'event_cancelled')).length, 1);
+      assert.equal((await noticesOf(cy, 'event_cancelled', hosted)).length, 1);
       assert.deepEqual((await cy.get(`${group.path}/events`)).items, []);
       assert.equal((await cy.get(plan.path)).status, 'cancelled');
     },
@@ -127,7 +128,7 @@ test('deleting an account that used every feature', async t => {
     const {attendees, bringItems} = await ben.get(joined.path);
     assert.deepEqual(namesOf(attendees), ['Ben', 'Cy']);
     assert.equal(bringItems[0].claimedBy, null);
-    assert.equal((await noticesOf(cy, joined, 'promotion')).length, 1);
+    assert.equal((await noticesOf(cy, 'promotion', joined)).length, 1);
   });
 
   await t.test(

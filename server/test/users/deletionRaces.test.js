@@ -5,8 +5,8 @@ import {lockEvent} from '../../src/events/lock.js';
 import {register} from '../../src/events/registration.js';
 import features from '../../src/features.js';
 import {deleteAccount} from '../../src/users/deleteAccount.js';
-import {noticesOf, signUpAll} from '../groups/support.js';
 import {finishesOrWaits} from '../support/overlap.js';
+import {noticesOf, signUpAll} from '../support/people.js';
 import {startTestServer} from '../support/testServer.js';
 
 const server = await startTestServer();
