@@ -1,4 +1,5 @@
 import {array, object} from 'yup';
+import {importSchema} from './collection.js';
 import {
   choice,
   flag,
@@ -42,6 +43,7 @@ export const profileSchema = object({
 export const accountChangesSchema = profileSchema
   .shape({
     collectionPublic: flag('Public collection'),
+    bggUsername: optional(importSchema.fields.username),
     pushToken: optional(text('Push token', {max: 1000})),
     mutedNotices: array(choice('Notice kind', Object.keys(NOTICE_KINDS)))
       .typeError('Muted notices must be a list.')

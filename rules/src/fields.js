@@ -26,11 +26,18 @@ function rule(schema, message, holds) {
 /** Every field is required until wrapped in this. Blank text becomes null. */
 export const optional = schema => schema.notRequired();
 
+// Joiners and direction marks matter beside letters and emoji, but alone they show nothing.
+const LOOKS_BLANK =
+  /^[\s\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\u2800\u3164]*$/;
+
+function tidyText(typed, multiline) {
+  if (LOOKS_BLANK.test(typed)) return '';
+  const value = typed.normalize('NFC').trim();
+  return multiline ? value.replace(/\r\n?/g, '\n') : value.replace(/\s+/g, ' ');
+}
+
 export function text(label, {min = 1, max, multiline = false}) {
-  const tidy = value =>
-    multiline
-      ? value.normalize('NFC').replace(/\r\n?/g, '\n').trim()
-      : value.normalize('NFC').replace(/\s+/g, ' ').trim();
+  const tidy = value => tidyText(value, multiline);
   const lengthMessage =
     min > 1
       ? `${label} must be ${min} to ${max} characters.`

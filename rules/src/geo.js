@@ -23,6 +23,11 @@ export function gridCellCentre({lat, lon}) {
   return {lat: cellLat, lon: clamp(centre(lon, lonStep), 180)};
 }
 
+/** Whether two places share an address or a grid cell. */
+export const mayBeSamePlace = (one, other) =>
+  one.address === other.address ||
+  distanceKm(gridCellCentre(one), gridCellCentre(other)) === 0;
+
 /** Boxes that cover a circle: two when it crosses the date line. */
 export function boundingBoxes({lat, lon}, radiusKm) {
   const angle = radiusKm / EARTH_RADIUS_KM;

@@ -1,7 +1,7 @@
 import {isDeepStrictEqual} from 'node:util';
 import {DIFFICULTIES, STRUCTURES} from '@tablemoot/rules/events';
 import {GAME_SYSTEMS} from '@tablemoot/rules/gameSystems';
-import {gridCellCentre} from '@tablemoot/rules/geo';
+import {mayBeSamePlace} from '@tablemoot/rules/geo';
 import {describeLocation, formatZone} from '@tablemoot/rules/placeWording';
 import {publicLocation} from './access.js';
 import {clockOf, dateOf, momentOf} from './wording.js';
@@ -19,15 +19,13 @@ const timeMoved = label => (before, after) =>
     after,
   );
 
-// It may be the same place, marked a venue by mistake, so the old address is not repeated.
-const mayBeSameHome = (before, after) =>
-  before.kind === 'venue' &&
-  after.kind === 'home' &&
-  (before.address === after.address ||
-    isDeepStrictEqual(gridCellCentre(before), gridCellCentre(after)));
-
 function placeMoved(before, after) {
-  if (mayBeSameHome(before, after))
+  // A home that was marked a venue by mistake must not have its address repeated.
+  if (
+    before.kind === 'venue' &&
+    after.kind === 'home' &&
+    mayBeSamePlace(before, after)
+  )
     return `The place is now a home in ${after.town}.`;
   const write = place => describeLocation(publicLocation(place));
   if (write(before) !== write(after))

@@ -1,7 +1,8 @@
 // What a player may do about their own seat.
 import {countOf} from '@tablemoot/rules/text';
 import {sql} from '../platform/database.js';
-import {conflict, forbidden, invalid} from '../platform/errors.js';
+import {conflict, forbidden, invalid, notFound} from '../platform/errors.js';
+import {unlessHidden} from './access.js';
 import {lockEvent, requireNotOver, requireScheduled} from './lock.js';
 import {
   tellHostOfDeparture,
@@ -87,10 +88,20 @@ export async function register(tx, eventId, user, {invite, guests: asked}) {
   };
 }
 
+const wasEverRegistered = (tx, eventId, userId) =>
+  tx.run(
+    sql`SELECT FROM registrations WHERE event_id = ${eventId} AND user_id = ${userId}`,
+  );
+
 /** Gives up a user's seat, or their place in the queue. */
 export async function leave(tx, eventId, user, {invite}) {
-  const event = await lockEvent(tx, eventId, {userId: user.id, invite});
-  if (event.myParty) {
+  const event = await unlessHidden(
+    lockEvent(tx, eventId, {userId: user.id, invite}),
+  );
+  // Leaving a private event can end access to it, and a retry must still succeed.
+  if (!event && !(await wasEverRegistered(tx, eventId, user.id)))
+    throw notFound('event');
+  if (event?.myParty) {
     requireNotOver(event);
     await dropParty(tx, event, event.myParty);
     await tellHostOfDeparture(tx, event, user);

@@ -1,3 +1,4 @@
+import {mayBeSamePlace} from '@tablemoot/rules/geo';
 import {
   RECURRENCES_A_GROUP,
   recurrenceSchema,
@@ -7,7 +8,7 @@ import {requireLimitInTier} from '../events/checks.js';
 import {chooseTimezone, reviseTimezone} from '../events/timezone.js';
 import {lockGroupAsAdmin} from '../groups/membership.js';
 import {raw, sql} from '../platform/database.js';
-import {conflict, requirePerk} from '../platform/errors.js';
+import {conflict, invalid, requirePerk} from '../platform/errors.js';
 import {announceChange} from '../platform/liveRecords.js';
 import {parse} from '../platform/validation.js';
 import {lockAccount} from '../users/accounts.js';
@@ -66,6 +67,11 @@ function applyChanges(before, changes) {
   return parse(recurrenceSchema, {...before, ...changes});
 }
 
+function requireHomeKeptPrivate(from, to) {
+  if (from.kind === 'home' && to.kind === 'venue' && mayBeSamePlace(from, to))
+    throw invalid({location: 'Only the host can mark their home as a venue.'});
+}
+
 /** Saves an admin's changes to a locked recurrence, and brings its nights into line. */
 export async function updateRecurrence(tx, before, admin, changes = {}) {
   if (!before.active)
@@ -73,6 +79,7 @@ export async function updateRecurrence(tx, before, admin, changes = {}) {
   const fields = applyChanges(before, changes);
   const timezone = await reviseTimezone(tx, before, fields, changes);
   if (admin.id === before.host.id) requireTierFor(admin, fields);
+  else requireHomeKeptPrivate(before.location, fields.location);
 
   await tx.run(sql`
     WITH saved AS (

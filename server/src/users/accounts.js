@@ -50,7 +50,7 @@ export async function updateAccount(
     UPDATE users SET display_name = ${next.displayName}, home_city = ${next.homeCity},
       home_lat = ${next.homeLat}, home_lon = ${next.homeLon},
       collection_public = ${next.collectionPublic}, push_token = ${next.pushToken},
-      muted_notices = ${next.mutedNotices}
+      muted_notices = ${next.mutedNotices}, bgg_username = ${next.bggUsername}
     WHERE id = ${userId}
     RETURNING ${ACCOUNT}`);
 }

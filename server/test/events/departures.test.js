@@ -39,10 +39,15 @@ test('leaving a group releases only future seats that depended on it', async () 
   ]);
 });
 
-test('leaving takes the invite in its body, as registering does, and can be repeated', async () => {
+test('leaving a private event can be repeated, and takes the invite as registering does', async () => {
   const event = await hostEvent(host, {visibility: 'private'}, [bo]);
-  const leave = () => bo.delete(event.seat, {invite: event.inviteCode});
-  assert.deepEqual(await leave(), await leave());
+  const left = await bo.delete(event.seat);
+  assert.deepEqual(await bo.delete(event.seat), left);
+  await assert.rejects(cy.delete(event.seat), {status: 404});
+  assert.deepEqual(
+    await cy.delete(event.seat, {invite: event.inviteCode}),
+    left,
+  );
 });
 
 test("seats can be released at one host's events alone", async () => {

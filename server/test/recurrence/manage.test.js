@@ -116,6 +116,17 @@ test('the host hears when another admin moves or stops their nights, but not of 
   assert.equal((await noticesOf(host, 'event_cancelled')).length, 4);
 });
 
+test("another admin cannot publish the host's home by calling it a venue", async () => {
+  const home = {kind: 'home', address: '5 Allee, Berlin', ...PINS.Berlin};
+  const {host, member, group, path} = await startRecurrence(server, {
+    location: home,
+  });
+  await act(host, group, 'promote', member);
+  const change = {visibility: 'public', location: {...home, kind: 'venue'}};
+  await assert.rejects(member.patch(path, change), /Only the host/);
+  assert.equal((await host.patch(path, change)).location.kind, 'venue');
+});
+
 test('a banned host hears that their nights are off', async () => {
   const {host, member, group} = await startRecurrence(server);
   await act(host, group, 'hand-over', member);
