@@ -53,6 +53,10 @@ export async function createScratchDatabase(purpose) {
   await createDatabaseNamed(name);
   return {
     url: withName(configuredDatabaseUrl(), name),
-    drop: () => administer(`DROP DATABASE ${name} WITH (FORCE)`),
+    // While autovacuum is at work only a superuser may force, but a plain drop stops it.
+    drop: () =>
+      administer(`DROP DATABASE ${name} WITH (FORCE)`).catch(() =>
+        administer(`DROP DATABASE ${name}`),
+      ),
   };
 }
