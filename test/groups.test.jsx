@@ -2,10 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {sampleEvent} from '../dev/samples.mjs';
 import {formGroup} from '../server/test/groups/support';
 import {sampleRecurrence} from '../server/test/recurrence/support';
-import {
-  endTimeOf,
-  minutesBetween,
-} from '../src/screens/groups/recurrence/clockTimes';
+import {minutesAfter, minutesBetween} from '../src/utils/wallClock';
 import {press, renderApp, signUp} from './support/renderApp';
 
 let ada, group;
@@ -76,5 +73,5 @@ test.each([
   ['10:00', '10:00', 1440],
 ])('%s to %s is %i minutes', (time, end, durationMinutes) => {
   expect(minutesBetween(time, end)).toBe(durationMinutes);
-  expect(endTimeOf({time, durationMinutes})).toBe(end);
+  expect(minutesAfter(time, durationMinutes)).toBe(end);
 });

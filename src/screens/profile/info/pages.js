@@ -49,7 +49,7 @@ export const INFO_PAGES = {
       ],
       [
         'Location and camera',
-        'Your position is sent to our server to find events nearby, and is not saved there. The camera reads barcodes on your phone, and only the number is sent. The game that you match to it is then suggested to others. Toolbox names and scores stay on your phone; we count only that a tool was used.',
+        'Your position is sent to our server to find events nearby, and is not saved there. The camera reads barcodes on your phone, and only the number is sent. The game that you match to it is then suggested to others. Toolbox names and scores, including names loaded from an event, stay on your phone, even after you sign out; we count only that a tool was used.',
       ],
       [
         'Other companies',
@@ -57,7 +57,7 @@ export const INFO_PAGES = {
       ],
       [
         'Deleting your account',
-        'Delete account, in Settings, erases your records at once. Events that you hosted keep their title, without your name, notes or home address. Barcodes that you matched to games stay, with no link to you.',
+        'Delete account, in Settings, erases your records at once. Events that you hosted remain for their players, without your name, notes or home address. Barcodes that you matched to games stay, with no link to you.',
       ],
     ],
   },
