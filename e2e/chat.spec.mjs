@@ -174,3 +174,26 @@ test('a Free member is offered the upgrade in place of group chat', async ({
   await phone.button('See plans').click();
   await expect(phone.heading('Plans')).toBeVisible();
 });
+
+test('a failed refresh keeps the messages and offers another try', async ({
+  chat,
+  openPhone,
+}) => {
+  const phone = await openPhone({person: chat.ada});
+  await openChat(phone);
+  await expect(bubble(phone, 'Hello all')).toBeVisible();
+  const error = {code: 'server_error', message: 'Something went wrong.'};
+  await phone.route(/\/messages/, route =>
+    route.fulfill({status: 500, json: {error}}),
+  );
+  // Ben's message is stored and never emitted, so Ada's shows a gap before it.
+  await chat.benSays('Lost on the way');
+  await send(phone, 'Anyone there?');
+  await expect(phone.text(error.message)).toBeVisible();
+  await expect(bubble(phone, 'Anyone there?')).toBeVisible();
+  await phone.review('chat-refresh-failed');
+
+  await phone.unroute(/\/messages/);
+  await phone.button('Try again').click();
+  await expect(bubble(phone, 'Lost on the way')).toBeVisible();
+});

@@ -1,10 +1,12 @@
 import {FlashList} from '@shopify/flash-list';
 import {useMemo, useState} from 'react';
 import {StyleSheet} from 'react-native';
+import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Column from '../../components/Column';
 import Tag from '../../components/Tag';
 import {useSession} from '../../context/SessionContext';
+import {useOnline} from '../../hooks/useOnline';
 import {spacing, tones} from '../../theme';
 import {MyMessage, TheirMessage, UnsentMessage} from './Bubbles';
 import MessageMenu from './MessageMenu';
@@ -19,6 +21,7 @@ const FOLLOW_NEWEST = {
 
 export default function MessageList({history, messages, outbox, ref}) {
   const {userId} = useSession();
+  const failure = useOnline() && !history.isFetching && history.error;
   const [menu, setMenu] = useState(null);
   const {onScroll, onLayout} = useStayAtEnd(ref);
   const {unsent} = outbox;
@@ -46,6 +49,17 @@ export default function MessageList({history, messages, outbox, ref}) {
 
   return (
     <Column fill role="log" aria-label="Messages" onLayout={onLayout}>
+      {failure && (
+        <Banner tone="error" text={failure.message} style={styles.failure}>
+          <Button
+            variant="quiet"
+            title="Try again"
+            onPress={
+              history.isFetchNextPageError ? loadEarlier : history.refetch
+            }
+          />
+        </Banner>
+      )}
       <FlashList
         ref={ref}
         data={rows}
@@ -82,5 +96,6 @@ export default function MessageList({history, messages, outbox, ref}) {
 
 const styles = StyleSheet.create({
   content: {paddingHorizontal: spacing.md, paddingBottom: spacing.sm},
+  failure: {marginHorizontal: spacing.md, marginVertical: spacing.sm},
   day: {paddingTop: spacing.md},
 });

@@ -49,6 +49,8 @@ export function useOutbox(roomId, messages) {
     const {error, ...message} = await sendMessage(socket, entry);
     if (error) {
       dispatch(sendFailed({clientId, reason: error.message}));
+      // This finds out whether access has gone, or the message did arrive.
+      queryClient.invalidateQueries({queryKey: ['chat']});
     } else {
       await keepMessage(queryClient, message);
       // After the cache's own update, so that the bubble never blinks out.

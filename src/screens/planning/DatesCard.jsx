@@ -14,7 +14,7 @@ export default function DatesCard({plan}) {
     <Card title="Dates">
       <Text variant="small" tone="quiet">
         {hasDates
-          ? 'Yes scores 2 and maybe 1. The earlier date wins a tie.'
+          ? 'A yes scores 2 points and a maybe scores 1. The earlier date wins a tie.'
           : 'No dates have been offered.'}
       </Text>
       {hasDates && (
