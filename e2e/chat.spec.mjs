@@ -24,6 +24,13 @@ const openChat = (phone, words = 'Hello all') => openFromInbox(phone, words);
 const bubble = (phone, text) =>
   phone.getByRole('log').getByText(text, {exact: true});
 
+async function openAdasChat(openPhone, {ada}) {
+  const phone = await openPhone({person: ada});
+  await openChat(phone);
+  await expect(bubble(phone, 'Hello all')).toBeVisible();
+  return phone;
+}
+
 async function send(phone, text) {
   await phone.field('Message').fill(text);
   await phone.button('Send').click();
@@ -50,9 +57,7 @@ test('two people talk, and one reports the other', async ({
 }) => {
   await server.db.run(sql`
     UPDATE chat_messages SET created_at = now() - interval '3 days' WHERE room_id = ${chat.room.id}`);
-  const adas = await openPhone({person: chat.ada});
-  await openChat(adas);
-  await expect(bubble(adas, 'Hello all')).toBeVisible();
+  const adas = await openAdasChat(openPhone, chat);
   await expect(adas.button('Send')).toBeDisabled();
   await send(adas, 'Catan <b>tonight</b>?');
   await expect(adas.getByLabel(/^Sent at/)).toBeVisible();
@@ -84,9 +89,7 @@ test('a reconnect fetches what was missed, in order, and older pages load', asyn
   chat,
   openPhone,
 }) => {
-  const phone = await openPhone({person: chat.ada});
-  await openChat(phone);
-  await expect(bubble(phone, 'Hello all')).toBeVisible();
+  const phone = await openAdasChat(openPhone, chat);
   await phone.field('Message').fill('x'.repeat(2001));
   await expect(
     phone.text('Message can be at most 2,000 characters.'),
@@ -160,9 +163,7 @@ test('a Free member is offered the upgrade in place of group chat', async ({
   server,
   openPhone,
 }) => {
-  const phone = await openPhone({person: chat.ada});
-  await openChat(phone);
-  await expect(bubble(phone, 'Hello all')).toBeVisible();
+  const phone = await openAdasChat(openPhone, chat);
   await server.db.run(
     sql`UPDATE users SET tier = 'free' WHERE id = ${chat.ada.id}`,
   );
@@ -179,9 +180,7 @@ test('a failed refresh keeps the messages and offers another try', async ({
   chat,
   openPhone,
 }) => {
-  const phone = await openPhone({person: chat.ada});
-  await openChat(phone);
-  await expect(bubble(phone, 'Hello all')).toBeVisible();
+  const phone = await openAdasChat(openPhone, chat);
   const error = {code: 'server_error', message: 'Something went wrong.'};
   await phone.route(/\/messages/, route =>
     route.fulfill({status: 500, json: {error}}),
