@@ -71,6 +71,13 @@ export async function renderApp({person, open, ...overrides} = {}) {
   const services = {...fakeServices(person), ...overrides};
   render(<App services={services} />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+  // The stack starts afresh once the account has loaded.
+  if (person && open && open.name !== 'LoadingAccount')
+    await waitFor(() =>
+      expect(navigationRef.getRootState().routeNames).not.toContain(
+        'LoadingAccount',
+      ),
+    );
   if (open) await act(async () => openWhenReady(open));
   return services;
 }
