@@ -1,6 +1,6 @@
 import {fileURLToPath} from 'node:url';
 import {transformAsync} from '@babel/core';
-import {build, createServer, preview} from 'vite';
+import {build, createLogger, createServer, preview} from 'vite';
 
 const WEB_FIRST = [
   '.web.js',
@@ -50,10 +50,24 @@ const worklets = {
 // Some React Native libraries ship JSX in .js files.
 const moduleTypes = {'.js': 'jsx'};
 
+// A phone that closes drops its socket without a goodbye, which is no fault.
+function quietLogger() {
+  const logger = createLogger('error');
+  const {error} = logger;
+  logger.error = (message, options) => {
+    const isHangUp =
+      message.includes('ws proxy') &&
+      ['ECONNRESET', 'EPIPE'].includes(options?.error?.code);
+    if (!isHangUp) error(message, options);
+  };
+  return logger;
+}
+
 const configFor = ({isLive, serverUrl, port, outDir}) => ({
   configFile: false,
   root: fileURLToPath(new URL('browser', import.meta.url)),
   logLevel: 'error',
+  customLogger: quietLogger(),
   define: {global: 'globalThis', __DEV__: String(isLive)},
   resolve: {
     alias: [{find: /^react-native$/, replacement: 'react-native-web'}],

@@ -30,6 +30,24 @@ test('a pin shows its card, and reaches every event that shares it', async ({
   await expect(phone.button('2 events: Lantern Card House')).toBeVisible();
 });
 
+test('on a small phone the chosen pin stays clear of its card', async ({
+  openPhone,
+  signUp,
+}) => {
+  const phone = await openPhone({
+    person: await signUp('Ada', {homeCity: 'Portland, OR'}),
+    width: 320,
+  });
+  await phone.button('Map').click();
+  const pin = phone.button('Pokémon family league');
+  await pin.click();
+
+  const card = await phone.button('Close card').boundingBox();
+  await expect
+    .poll(() => pin.boundingBox().then(({y, height}) => y + height))
+    .toBeLessThan(card.y);
+});
+
 test("the preview's map keeps true positions as it pans and zooms", async ({
   openPhone,
   signUp,

@@ -1,5 +1,6 @@
 import {
   answer,
+  closeSheet,
   hostInSalem,
   openHostTool,
   reviewCard,
@@ -154,7 +155,7 @@ test('a Pro host lists what is needed, and a claim lasts until its player leaves
     await host.button('Add item').click();
     await expect(host.field('Item')).toHaveValue('');
   }
-  await answer(host, 'What is needed?', 'Close');
+  await closeSheet(host);
 
   await player.getByRole('checkbox', {name: "I'll bring it: Snacks"}).click();
   await expect(host.text('Bo is bringing this')).toBeVisible();
@@ -178,4 +179,23 @@ test('a bring list without Pro opens the plans', async ({
   });
   await openHostTool(host, /^Add to the bring list/);
   await expect(host.text('A bring list needs the Pro plan.')).toBeVisible();
+});
+
+test('a sheet closed by mistake keeps what was typed, until it is sent', async ({
+  openPhone,
+  signUp,
+}) => {
+  const person = await signUp('Ada');
+  const event = await hostInSalem(person);
+  const phone = await openPhone({person, path: event.link});
+
+  await openHostTool(phone, 'Add a player by name');
+  await phone.field('Name').fill('Uncle Theo');
+  await closeSheet(phone);
+  await openHostTool(phone, 'Add a player by name');
+  await expect(phone.field('Name')).toHaveValue('Uncle Theo');
+
+  await answer(phone, 'Add a player', 'Add player');
+  await openHostTool(phone, 'Add a player by name');
+  await expect(phone.field('Name')).toHaveValue('');
 });

@@ -66,9 +66,9 @@ test('an open screen follows a new time, the start and the end', async ({
     timezoneId: 'Asia/Tokyo',
     locale: 'en-US',
   });
-  await expect(phone.text('7:00 PM – 10:00 PM Los Angeles time')).toBeVisible();
+  await expect(phone.text('7:00 – 10:00 PM Los Angeles time')).toBeVisible();
   await ada.patch(event.path, {localStart: `${dayFromNow(7)}T20:00`});
-  await expect(phone.text('8:00 PM – 10:00 PM')).toBeVisible();
+  await expect(phone.text('8:00 – 10:00 PM')).toBeVisible();
 
   await phone.clock.setSystemTime(new Date(event.endsAt) - 60_000);
   await expect(phone.text('Registration has closed')).toBeVisible();

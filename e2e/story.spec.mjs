@@ -1,5 +1,6 @@
 import {TOWNS} from './support/discover.mjs';
 import {fillEssentials, openEditor, saveEvent} from './support/editor.mjs';
+import {reviewCard} from './support/events.mjs';
 import {signInThroughScreens} from './support/signIn.mjs';
 import {expect, test} from './support/test.mjs';
 
@@ -41,6 +42,9 @@ test('acceptance checks 2 and 6: one hosts, a second finds it and registers, a t
     await ada.field('Player limit').fill('2');
     await saveEvent(ada);
     await expect(ada.heading(TITLE)).toBeVisible();
+    await ada.button('Invite players').click();
+    await expect(ada.heading('Share this event')).toBeVisible();
+    await ada.button('Close').click();
   });
 
   const bo = await newPlayer('Bo Marsh');
@@ -48,9 +52,12 @@ test('acceptance checks 2 and 6: one hosts, a second finds it and registers, a t
     await searchTown(bo);
     await expect(cardOn(bo)).toContainText('1 seat left');
     await cardOn(bo).click();
+    await expect(bo.text('1 of 2 taken')).toBeVisible();
+    await bo.review('event-open');
     await bo.button('Register').click();
     await expect(bo.text("You're going")).toBeVisible();
     await expect(ada.text('2 of 2 taken')).toBeVisible();
+    await expect(ada.button('Invite players')).toBeHidden();
   });
 
   const cy = await newPlayer('Cy Novak');
@@ -60,6 +67,7 @@ test('acceptance checks 2 and 6: one hosts, a second finds it and registers, a t
     await cardOn(cy).click();
     await cy.button('Join waitlist').click();
     await expect(cy.text('Number 1 in line')).toBeVisible();
+    await reviewCard(cy, 'Going', 'event-waiting');
     await cy.button('Back').click();
     await expect(cardOn(cy)).toContainText('Full, 1 waiting');
     await expect(cy.button(/^Waiting · /)).toContainText(TITLE);
@@ -69,6 +77,7 @@ test('acceptance checks 2 and 6: one hosts, a second finds it and registers, a t
   await test.step('Bo leaves, so Cy is promoted and told', async () => {
     await expect(bo.button('Cy Novak')).toBeVisible();
     await bo.button('Leave').click();
+    await expect(bo.text('Someone is waiting for a seat')).toBeVisible();
     await bo.button('Leave event').click();
 
     await expect
@@ -78,5 +87,8 @@ test('acceptance checks 2 and 6: one hosts, a second finds it and registers, a t
     await cy.button('Inbox, 1 unread').click();
     await cy.button(/^Unread: You're in/).click();
     await expect(cy.text("You're going")).toBeVisible();
+    await expect(ada.button('Bo Marsh')).toBeHidden();
+    await expect(ada.button('Cy Novak')).toBeVisible();
+    await expect(bo.button('Join waitlist')).toBeVisible();
   });
 });

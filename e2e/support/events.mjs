@@ -29,6 +29,11 @@ export async function answer(phone, title, button) {
   await sheet.waitFor({state: 'detached'});
 }
 
+export async function closeSheet(phone) {
+  await phone.button('Close').click();
+  await phone.getByRole('dialog').waitFor({state: 'detached'});
+}
+
 export async function openHostTool(phone, name) {
   await phone.button('Host tools').click();
   await answer(phone, 'Host tools', name);

@@ -15,8 +15,10 @@ const initialsOf = name =>
 
 const toneOf = name =>
   TONES[
-    Array.from(name).reduce((sum, letter) => sum + letter.codePointAt(0), 0) %
-      TONES.length
+    Array.from(name).reduce(
+      (hash, letter) => (hash * 33 + letter.codePointAt(0)) % 997,
+      0,
+    ) % TONES.length
   ];
 
 /** `person` is `{displayName, photoId?}`. Initials show until a photo covers them. */

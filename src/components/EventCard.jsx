@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {DIFFICULTIES} from '@tablemoot/rules/events';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import AcademicCapIcon from 'react-native-heroicons/outline/AcademicCapIcon';
 import CalendarIcon from 'react-native-heroicons/outline/CalendarIcon';
 import LockClosedIcon from 'react-native-heroicons/outline/LockClosedIcon';
 import MapPinIcon from 'react-native-heroicons/outline/MapPinIcon';
 import {useVenueTime} from '../hooks/useVenueTime';
-import {gameSystemColors, tones} from '../theme';
+import {colors, gameSystemColors, radii, tones} from '../theme';
 import {
   describePlace,
   describeRole,
@@ -23,13 +23,11 @@ import Row from './Row';
 import Tag from './Tag';
 import Text from './Text';
 
-/** `compact` leaves out the place and the host, for a card that floats over a map. */
-export default function EventCard({event, compact}) {
+export default function EventCard({event}) {
   const navigation = useNavigation();
   const venueTime = useVenueTime();
   const systemTone = gameSystemColors[event.gameSystem];
   const role = describeRole(event);
-  const seats = <Tag {...describeSeats(event)} />;
 
   return (
     <Card onPress={() => navigation.navigate('Event', {id: event.id})}>
@@ -40,49 +38,72 @@ export default function EventCard({event, compact}) {
           size={48}
         />
         <Column fill>
-          <Text variant="caption" color={systemTone.color} numberOfLines={1}>
+          <Text
+            variant="caption"
+            color={systemTone.color}
+            numberOfLines={1}
+            style={role && styles.besideRole}>
             {describeSystem(event)}
           </Text>
-          <Text variant="heading" numberOfLines={compact ? 1 : 2}>
+          <Text variant="heading" numberOfLines={2}>
             {event.title}
           </Text>
         </Column>
       </Row>
+      {role && (
+        <View style={styles.role}>
+          <Text
+            variant="caption"
+            color={colors.amber}
+            maxFontSizeMultiplier={1.2}>
+            {role}
+          </Text>
+        </View>
+      )}
       <Row wrap style={styles.facts}>
-        {role && <Tag text={role} tone={tones.highlight} />}
-        <Tag icon={CalendarIcon} text={venueTime.start(event)} />
+        <Tag
+          icon={CalendarIcon}
+          text={venueTime.start(event)}
+          tone={tones.neutral}
+        />
         <Tag
           icon={AcademicCapIcon}
           text={DIFFICULTIES[event.difficulty].label}
         />
-        {compact ? (
-          seats
-        ) : (
-          <Tag icon={MapPinIcon} text={describePlace(event)} />
-        )}
+        <Tag icon={MapPinIcon} text={describePlace(event)} />
         {event.visibility === 'private' && (
           <Tag icon={LockClosedIcon} text="Private" />
         )}
       </Row>
-      {!compact && (
-        <Row>
-          <Avatar person={event.host} size={28} />
-          <Text
-            variant="small"
-            tone="quiet"
-            numberOfLines={1}
-            style={styles.host}>
-            {event.host?.displayName ?? FORMER_PLAYER}
-          </Text>
-          {seats}
-        </Row>
-      )}
+      <Row>
+        <Avatar person={event.host} size={28} />
+        <Text
+          variant="small"
+          tone="quiet"
+          numberOfLines={1}
+          style={styles.host}>
+          {event.host?.displayName ?? FORMER_PLAYER}
+        </Text>
+        <Tag {...describeSeats(event)} />
+      </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   heading: {gap: 12},
+  // A tab in the corner, so that the facts keep their places on every card.
+  role: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    paddingHorizontal: 14,
+    paddingVertical: 6,
+    borderTopRightRadius: radii.xl,
+    borderBottomLeftRadius: radii.md,
+    backgroundColor: colors.navy,
+  },
+  besideRole: {marginRight: 64},
   facts: {gap: 6},
   host: {flex: 1},
 });

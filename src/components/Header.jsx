@@ -28,6 +28,7 @@ export default function Header({
   left,
   right,
   flat,
+  doodleRows,
   style,
   children,
 }) {
@@ -41,7 +42,7 @@ export default function Header({
           {paddingTop: insets.top + spacing.sm},
           style,
         ]}>
-        {!flat && <Doodles />}
+        {!flat && <Doodles rows={doodleRows} />}
         <Row>
           <Row style={styles.side}>{left}</Row>
           <Column fill centred={!centre}>

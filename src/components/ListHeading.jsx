@@ -1,11 +1,13 @@
-import {StyleSheet} from 'react-native';
-import {TOUCH_SIZE} from '../theme';
+import {StyleSheet, View} from 'react-native';
+import {useSurface} from '../context/SurfaceContext';
+import {radii, TOUCH_SIZE} from '../theme';
 import Row from './Row';
 import Text from './Text';
 import Touchable from './Touchable';
 
-/** The title over part of a list. `action` is `{label, onPress}`, drawn as a link. */
+/** The title over part of a list. `action` is `{label, onPress}`, drawn as a small pill. */
 export default function ListHeading({title, action}) {
+  const surface = useSurface();
   return (
     <Row style={styles.row}>
       <Text
@@ -17,9 +19,9 @@ export default function ListHeading({title, action}) {
       </Text>
       {action && (
         <Touchable style={styles.action} {...action}>
-          <Text variant="label" style={styles.link}>
-            {action.label}
-          </Text>
+          <View style={[styles.pill, {backgroundColor: surface.tint}]}>
+            <Text variant="label">{action.label}</Text>
+          </View>
         </Touchable>
       )}
     </Row>
@@ -27,8 +29,8 @@ export default function ListHeading({title, action}) {
 }
 
 const styles = StyleSheet.create({
-  row: {minHeight: TOUCH_SIZE, paddingHorizontal: 4},
+  row: {minHeight: TOUCH_SIZE, paddingLeft: 4},
   title: {flex: 1},
   action: {justifyContent: 'center'},
-  link: {textDecorationLine: 'underline'},
+  pill: {paddingHorizontal: 12, paddingVertical: 5, borderRadius: radii.pill},
 });

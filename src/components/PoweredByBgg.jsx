@@ -1,7 +1,5 @@
-import {StyleSheet} from 'react-native';
 import {useOpenLink} from '../hooks/useOpenLink';
-import Text from './Text';
-import Touchable from './Touchable';
+import TextLink from './TextLink';
 
 const SITE = 'https://boardgamegeek.com';
 
@@ -13,20 +11,5 @@ export default function PoweredByBgg({gameId}) {
       gameId ? `${SITE}/boardgame/${gameId}` : SITE,
       'No browser could open that.',
     );
-  return (
-    <Touchable
-      role="link"
-      label="Powered by BGG"
-      onPress={open}
-      style={styles.link}>
-      <Text variant="caption" tone="quiet" style={styles.text}>
-        Powered by BGG
-      </Text>
-    </Touchable>
-  );
+  return <TextLink role="link" text="Powered by BGG" onPress={open} />;
 }
-
-const styles = StyleSheet.create({
-  link: {alignSelf: 'center', justifyContent: 'center'},
-  text: {textDecorationLine: 'underline'},
-});

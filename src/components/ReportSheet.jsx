@@ -1,5 +1,6 @@
 import {complaintSchema, REPORT_REASONS} from '@tablemoot/rules/moderation';
 import {useServerForm} from '../hooks/useServerForm';
+import {useUnsent} from '../hooks/useUnsent';
 import {sendReport} from '../services/players';
 import Button from './Button';
 import ChoiceField, {optionsOf} from './ChoiceField';
@@ -7,10 +8,11 @@ import Sheet from './Sheet';
 import TextField from './TextField';
 import {showToast} from './Toast';
 
-function ReportForm({subject, onSent}) {
+function ReportForm({subject, unsent, onSent}) {
   const form = useServerForm({
     schema: complaintSchema,
     initialValues: {reason: null, details: ''},
+    unsent,
     send: complaint => sendReport({...complaint, ...subject}),
     onSuccess() {
       onSent();
@@ -45,12 +47,13 @@ function ReportForm({subject, onSent}) {
  * opened by its link also needs that link's `invite`.
  */
 export default function ReportSheet({visible, onClose, subject}) {
+  const unsent = useUnsent(subject?.id);
   return (
     <Sheet
       title={subject ? `Report this ${subject.type}` : 'Report'}
       visible={visible}
       onClose={onClose}>
-      <ReportForm subject={subject} onSent={onClose} />
+      <ReportForm {...{subject, unsent}} onSent={onClose} />
     </Sheet>
   );
 }

@@ -3,7 +3,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import {useEffect, useRef, useState} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import {BackHandler, Keyboard, Platform, StyleSheet, View} from 'react-native';
 import XMarkIcon from 'react-native-heroicons/outline/XMarkIcon';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -25,6 +25,23 @@ const Backdrop = props => (
   />
 );
 const Ground = ({style}) => <View style={[style, styles.ground]} />;
+
+function TitleBar({title, surface, onClose}) {
+  return (
+    <SurfaceContext value={surface}>
+      <Row spread style={styles.titleBar}>
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={2}
+          style={styles.title}>
+          {title}
+        </Text>
+        <IconButton icon={XMarkIcon} label="Close" onPress={onClose} />
+      </Row>
+    </SurfaceContext>
+  );
+}
 
 function OpenSheet({
   visible,
@@ -54,6 +71,14 @@ function OpenSheet({
     return back.remove;
   }, []);
 
+  // As the handle, it stays in place and drags the sheet while the content scrolls.
+  const Handle = useCallback(
+    () => (
+      <TitleBar {...{title, surface}} onClose={() => sheet.current.dismiss()} />
+    ),
+    [surface, title],
+  );
+
   return (
     <BottomSheetModal
       ref={sheet}
@@ -70,7 +95,7 @@ function OpenSheet({
       // Dragging a map must not drag the sheet.
       enableContentPanningGesture={!holdsMap}
       keyboardBlurBehavior="restore"
-      handleComponent={null}
+      handleComponent={Handle}
       backdropComponent={Backdrop}
       backgroundComponent={Ground}
       backgroundStyle={{backgroundColor: surfaces[surface].page}}>
@@ -78,26 +103,11 @@ function OpenSheet({
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View
             role="dialog"
-            aria-modal
             aria-label={title}
             style={[
               styles.content,
               {paddingBottom: insets.bottom + spacing.md},
             ]}>
-            <Row spread>
-              <Text
-                role="heading"
-                variant="title"
-                numberOfLines={2}
-                style={styles.title}>
-                {title}
-              </Text>
-              <IconButton
-                icon={XMarkIcon}
-                label="Close"
-                onPress={() => sheet.current.dismiss()}
-              />
-            </Row>
             <SheetContext value={phase}>{children}</SheetContext>
           </View>
         </BottomSheetScrollView>
@@ -147,6 +157,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.header,
     pointerEvents: 'none',
   },
-  content: {gap: spacing.md, padding: spacing.md},
+  titleBar: {padding: spacing.md, paddingBottom: spacing.sm},
+  content: {gap: spacing.md, padding: spacing.md, paddingTop: spacing.sm},
   title: {flexShrink: 1, marginLeft: spacing.xs},
 });

@@ -3,14 +3,13 @@ import {colors, radii} from '../theme';
 import ListRow from './ListRow';
 
 /** The whole row is the switch, so it is one target with one label. */
-export default function SwitchRow({value, onChange, error, subtitle, ...row}) {
+export default function SwitchRow({value, onChange, ...row}) {
   return (
     <ListRow
       role="switch"
       label={row.title}
-      accessibilityHint={subtitle}
+      accessibilityHint={row.subtitle}
       aria-checked={value}
-      subtitle={error ?? subtitle}
       onPress={() => onChange(!value)}
       trailing={
         <View style={[styles.track, value && styles.trackOn]}>

@@ -18,15 +18,7 @@ export function useFieldBox({error, isFocused}) {
   ];
 }
 
-export default function TextField({
-  label,
-  hint,
-  error,
-  fill,
-  style,
-  onBlur,
-  ...props
-}) {
+export default function TextField({label, hint, error, fill, style, ...props}) {
   const [isFocused, setFocused] = useState(false);
   const box = useFieldBox({error, isFocused});
   return (
@@ -34,10 +26,7 @@ export default function TextField({
       <Input
         label={label}
         onFocus={() => setFocused(true)}
-        onBlur={() => {
-          setFocused(false);
-          onBlur?.();
-        }}
+        onBlur={() => setFocused(false)}
         style={[box, props.multiline && styles.multiline, style]}
         {...props}
       />

@@ -1,4 +1,5 @@
 import {getIn, useFormik} from 'formik';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {useServerAction} from './useServerAction';
 
 /** Props for any field component. Errors show from the first try to save. */
@@ -10,17 +11,23 @@ export const fieldProps = (form, name) => ({
 
 /**
  * A Formik form that saves with `send`. The server's field errors land beside
- * their fields. Other options go to `useServerAction`.
+ * their fields. `unsent` is from `useUnsent`. Other options go to `useServerAction`.
  */
 export function useServerForm({
   schema,
   initialValues,
   send,
+  unsent,
+  onSuccess,
   onError,
   ...options
 }) {
   const action = useServerAction(send, {
     ...options,
+    onSuccess(result, values) {
+      unsent?.forget();
+      return onSuccess?.(result, values);
+    },
     onError(error, values) {
       const fields = Object.entries(error.fields ?? {}).filter(
         ([name]) => getIn(form.values, name) !== undefined,
@@ -29,12 +36,15 @@ export function useServerForm({
       return onError?.(error, values) || fields.length > 0;
     },
   });
+  const [recalled] = useState(unsent?.recall);
   const form = useFormik({
-    initialValues,
+    initialValues: recalled ?? initialValues,
     validationSchema: schema,
     validateOnBlur: false,
     onSubmit: async values => action.run(values),
   });
+  const keep = useEffectEvent(values => void unsent?.keep(values));
+  useEffect(() => keep(form.values), [form.values]);
 
   return {
     ...form,

@@ -13,6 +13,7 @@ import TabBar from '../components/TabBar';
 import CollectionTab from '../screens/collection/CollectionTab';
 import {useCollectionKeptOffline} from '../screens/collection/useCollectionKeptOffline';
 import DiscoverTab from '../screens/discover/DiscoverTab';
+import {useMyEventsKeptOffline} from '../screens/discover/useMyEventsKeptOffline';
 import GroupsTab from '../screens/groups/GroupsTab';
 import {useIncomingNotices} from '../screens/inbox/useIncomingNotices';
 import ProfileTab from '../screens/profile/ProfileTab';
@@ -34,6 +35,7 @@ const renderTabBar = props => <TabBar {...props} icons={ICONS} />;
 // What goes on for as long as someone is signed in, whichever screen is in front.
 function BackgroundWork() {
   useIncomingNotices();
+  useMyEventsKeptOffline();
   useCollectionKeptOffline();
   useToolUseSync();
   return null;

@@ -15,11 +15,12 @@ body {
   color: var(--ink);
   font:
     16px/1.4 system-ui,
+    Roboto,
     sans-serif;
   overflow-wrap: anywhere;
 }
 header {
-  padding: 32px 16px 88px;
+  padding: 20px 16px 80px;
   border-radius: 0 0 35px 35px;
   background: var(--navy);
   color: white;
@@ -45,14 +46,14 @@ main {
   display: grid;
   gap: 12px;
   margin-top: -60px;
-  padding: 24px 20px 20px;
+  padding: 20px 16px 16px;
   border-radius: 20px;
   background: white;
   box-shadow: 0 2px 10px rgb(30 43 79 / 8%);
 }
 h1 {
-  font-size: 28px;
-  line-height: 1.2;
+  font-size: 24px;
+  line-height: 1.25;
 }
 .kicker,
 dt,
@@ -64,13 +65,22 @@ footer {
   white-space: pre-line;
 }
 dl {
-  display: grid;
+  display: flex;
+  flex-wrap: wrap;
   gap: 8px;
 }
 dl div {
-  padding: 10px 14px;
+  flex: 1 1 40%;
+  padding: 10px 12px;
   border-radius: 12px;
   background: var(--page);
+}
+dl div:first-child,
+dl div:last-child {
+  flex-basis: 100%;
+}
+.kicker {
+  margin-bottom: -8px;
 }
 .kicker,
 dd,

@@ -2,7 +2,7 @@ import {PLACE_KINDS} from '@tablemoot/rules/events';
 import {StyleSheet} from 'react-native';
 import {useServices} from '../../context/ServicesContext';
 import {fieldProps} from '../../hooks/useServerForm';
-import {radii} from '../../theme';
+import {colors, radii} from '../../theme';
 import Button from '../Button';
 import ChoiceField, {optionsOf} from '../ChoiceField';
 import Field from '../Field';
@@ -69,5 +69,10 @@ export default function ConfirmPlace({form, view, onSearchAgain}) {
 }
 
 const styles = StyleSheet.create({
-  map: {height: 220, overflow: 'hidden', borderRadius: radii.lg},
+  map: {
+    height: 220,
+    overflow: 'hidden',
+    borderRadius: radii.lg,
+    backgroundColor: colors.page,
+  },
 });

@@ -1,8 +1,9 @@
 import {CODE_LENGTH, CODE_LIFETIME_MINUTES} from '@tablemoot/rules/accounts';
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import Button from '../../components/Button';
 import {showToast} from '../../components/Toast';
 import {useSession} from '../../context/SessionContext';
+import {useClock} from '../../hooks/useClock';
 import {useServerAction} from '../../hooks/useServerAction';
 import {redeemCode, requestCode} from '../../services/account';
 import AuthStep from './AuthStep';
@@ -15,13 +16,11 @@ export default function EnterCode({route}) {
   const {signIn} = useSession();
   const [code, setCode] = useState('');
   const [error, setError] = useState(null);
-  const [wait, setWait] = useState(RESEND_AFTER_SECONDS);
-
-  useEffect(() => {
-    if (wait === 0) return;
-    const tick = setTimeout(() => setWait(wait - 1), 1000);
-    return () => clearTimeout(tick);
-  }, [wait]);
+  const [sentAt, setSentAt] = useState(Date.now);
+  // Read from the clock, since timers stop while the mail app is in front.
+  const wait = useClock(now =>
+    Math.max(0, RESEND_AFTER_SECONDS - Math.round((now - sentAt) / 1000)),
+  );
 
   const redeem = useServerAction(
     async digits => signIn(await redeemCode({email, code: digits})),
@@ -36,7 +35,7 @@ export default function EnterCode({route}) {
   );
   const resend = useServerAction(() => requestCode(email), {
     onSuccess() {
-      setWait(RESEND_AFTER_SECONDS);
+      setSentAt(Date.now());
       showToast('A new code is on its way.');
     },
   });

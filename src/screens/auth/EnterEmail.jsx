@@ -1,7 +1,10 @@
 import {codeRequestSchema} from '@tablemoot/rules/accounts';
 import Button from '../../components/Button';
+import Column from '../../components/Column';
 import Row from '../../components/Row';
+import Text from '../../components/Text';
 import TextField from '../../components/TextField';
+import TextLink from '../../components/TextLink';
 import {useServerForm} from '../../hooks/useServerForm';
 import {requestCode} from '../../services/account';
 import AuthStep from './AuthStep';
@@ -39,20 +42,22 @@ export default function EnterEmail({navigation}) {
         onSubmitEditing={form.submit}
         {...form.field('email')}
       />
-      <Row>
-        <Button
-          fill
-          variant="quiet"
-          title="Terms"
-          onPress={() => navigation.navigate('InfoPage', {page: 'terms'})}
-        />
-        <Button
-          fill
-          variant="quiet"
-          title="Privacy"
-          onPress={() => navigation.navigate('InfoPage', {page: 'privacy'})}
-        />
-      </Row>
+      <Column>
+        <Text variant="small" tone="quiet">
+          Other players never see your email. By signing in you accept the
+          terms.
+        </Text>
+        <Row gap="md">
+          <TextLink
+            text="Terms"
+            onPress={() => navigation.navigate('InfoPage', {page: 'terms'})}
+          />
+          <TextLink
+            text="Privacy"
+            onPress={() => navigation.navigate('InfoPage', {page: 'privacy'})}
+          />
+        </Row>
+      </Column>
     </AuthStep>
   );
 }

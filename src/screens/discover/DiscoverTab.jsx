@@ -11,14 +11,7 @@ import NearbyEvents from './NearbyEvents';
 import PlaceBar from './PlaceBar';
 import PlaceSheet from './PlaceSheet';
 import {useDeviceLocation} from './useDeviceLocation';
-import {useMyEventsKeptOffline} from './useMyEventsKeptOffline';
 import {useSearch} from './useSearch';
-
-// A component of its own, so that its refreshes do not redraw the list.
-function OfflineCopies() {
-  useMyEventsKeptOffline();
-  return null;
-}
 
 export default function DiscoverTab({navigation}) {
   const dispatch = useDispatch();
@@ -73,7 +66,6 @@ export default function DiscoverTab({navigation}) {
         onChoose={chooseTown}
         device={device}
       />
-      <OfflineCopies />
     </TabScreen>
   );
 }

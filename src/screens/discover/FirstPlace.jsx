@@ -14,7 +14,7 @@ export default function FirstPlace({typed, device, onChoose}) {
       {typed.trim() ? (
         <TownSuggestions typed={typed} onChoose={onChoose} />
       ) : (
-        <Column>
+        <Column gap="md">
           <DiscoverHeading />
           <EmptyState
             icon={MapIcon}

@@ -40,6 +40,7 @@ export default function NearbyMap({search: {place, radiusKm}, query}) {
   const isOnline = useOnline();
   const [chosenId, setChosenId] = useState(null);
   const [wanted, setWanted] = useState(EVENTS_AT_A_TIME);
+  const [overlayHeight, setOverlayHeight] = useState(0);
   useFirstPages(query, wanted);
   useRefreshOnFocus(query);
 
@@ -60,11 +61,14 @@ export default function NearbyMap({search: {place, radiusKm}, query}) {
           selected: spot === chosen,
         }))}
         onMarkerPress={setChosenId}
-        coveredBelow={clearance}
+        coveredBelow={clearance + overlayHeight}
         style={styles.map}
       />
       <Column
         gap="sm"
+        onLayout={({nativeEvent}) =>
+          setOverlayHeight(nativeEvent.layout.height)
+        }
         style={[styles.overlay, {bottom: clearance + spacing.sm}]}>
         {isOnline && query.error && (
           <Banner tone="error" text={query.error.message}>

@@ -6,6 +6,7 @@ import Card from '../../components/Card';
 import Column from '../../components/Column';
 import Text from '../../components/Text';
 import {SurfaceContext} from '../../context/SurfaceContext';
+import {useClock} from '../../hooks/useClock';
 import {useVenueTime} from '../../hooks/useVenueTime';
 import {colors, radii} from '../../theme';
 import {describePlace, describeRole} from '../../utils/events';
@@ -15,7 +16,7 @@ export default function NextEventCard({event}) {
   const navigation = useNavigation();
   const venueTime = useVenueTime();
   const day = calendarDay(event.localStart);
-  const hasBegun = Date.parse(event.startsAt) <= Date.now();
+  const hasBegun = useClock(now => Date.parse(event.startsAt) <= now);
 
   return (
     <SurfaceContext value="navy">
@@ -35,7 +36,7 @@ export default function NextEventCard({event}) {
             {describeRole(event)} ·{' '}
             {hasBegun ? 'On now' : venueTime.start(event)}
           </Text>
-          <Text variant="bodyStrong" numberOfLines={1}>
+          <Text variant="bodyStrong" numberOfLines={2}>
             {event.title}
           </Text>
           <Text variant="small" tone="quiet" numberOfLines={1}>

@@ -49,12 +49,12 @@ export default function PlaceBar({place, showsMap, onChangePlace}) {
 }
 
 const styles = StyleSheet.create({
-  pill: {minHeight: 48, paddingHorizontal: 14, borderRadius: radii.pill},
+  pill: {minHeight: 48, paddingHorizontal: 12, borderRadius: radii.pill},
   place: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: spacing.xs,
     backgroundColor: colors.glass,
   },
   name: {flex: 1},

@@ -4,13 +4,13 @@ import ChevronLeftIcon from 'react-native-heroicons/outline/ChevronLeftIcon';
 import ChevronRightIcon from 'react-native-heroicons/outline/ChevronRightIcon';
 import XMarkIcon from 'react-native-heroicons/outline/XMarkIcon';
 import Column from '../../components/Column';
-import EventCard from '../../components/EventCard';
 import IconButton from '../../components/IconButton';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import {SurfaceContext} from '../../context/SurfaceContext';
 import {colors, radii, shadows, spacing} from '../../theme';
 import {describePlace} from '../../utils/events';
+import SpotEvent from './SpotEvent';
 
 /** The card of a chosen pin, which steps through the events that share it. */
 export default function SpotCard({events, onClose}) {
@@ -56,7 +56,7 @@ export default function SpotCard({events, onClose}) {
           />
         </Row>
       </SurfaceContext>
-      <EventCard compact event={events[index]} />
+      <SpotEvent event={events[index]} />
     </Column>
   );
 }

@@ -1,8 +1,10 @@
 import {usePagedQuery} from '../../hooks/usePagedQuery';
+import {useRefreshOnFocus} from '../../hooks/useRefreshOnFocus';
 import {myEventsQuery} from '../../services/discover';
 
 /** What I host, go to or wait for, without those that ended since they were cached. */
-export const useUpcomingEvents = () =>
-  usePagedQuery(myEventsQuery('upcoming')).data?.filter(
-    event => Date.parse(event.endsAt) > Date.now(),
-  );
+export function useUpcomingEvents() {
+  const query = usePagedQuery(myEventsQuery('upcoming'));
+  useRefreshOnFocus(query);
+  return query.data?.filter(event => Date.parse(event.endsAt) > Date.now());
+}

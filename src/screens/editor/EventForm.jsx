@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useRef} from 'react';
-import {Keyboard} from 'react-native';
+import {Keyboard, StyleSheet} from 'react-native';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Column from '../../components/Column';
@@ -10,6 +10,7 @@ import ScrollBody from '../../components/ScrollBody';
 import Text from '../../components/Text';
 import {useConfirm} from '../../context/ConfirmContext';
 import {DISCARD_QUESTION} from '../../hooks/useDiscardGuard';
+import {colors, spacing} from '../../theme';
 import AudienceFields from './AudienceFields';
 import EssentialFields from './EssentialFields';
 import GameFields from './GameFields';
@@ -111,6 +112,7 @@ export default function EventForm({title, onRestart, ...source}) {
               key={names[0]}
               ref={section => void (sections.current[index] = section)}
               gap="md"
+              style={heading && styles.section}
               collapsable={false}>
               {heading && (
                 <Text role="heading" variant="heading">
@@ -125,3 +127,11 @@ export default function EventForm({title, onRestart, ...source}) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  section: {
+    paddingTop: spacing.lg,
+    borderTopWidth: 1,
+    borderColor: colors.glass,
+  },
+});

@@ -2,6 +2,7 @@ import {GUESTS, PLAYER_LIMIT} from '@tablemoot/rules/events';
 import {countOf} from '@tablemoot/rules/text';
 import {lowestTierAllowing, TIERS} from '@tablemoot/rules/tiers';
 import {DifficultyField} from '../../components/EventChoices';
+import Field from '../../components/Field';
 import StepperField from '../../components/StepperField';
 import SwitchRow from '../../components/SwitchRow';
 import {useAccount} from '../../hooks/useAccount';
@@ -48,13 +49,14 @@ export default function SeatFields({form, event}) {
           {...GUESTS}
           {...guests}
         />
-        <SwitchRow
-          title="I'm not playing"
-          subtitle="Leaves your seat for someone else."
-          error={hostPlays.error}
-          value={!hostPlays.value}
-          onChange={sitsOut => hostPlays.onChange(!sitsOut)}
-        />
+        <Field error={hostPlays.error}>
+          <SwitchRow
+            title="I'm not playing"
+            subtitle="Leaves your seat for someone else."
+            value={!hostPlays.value}
+            onChange={sitsOut => hostPlays.onChange(!sitsOut)}
+          />
+        </Field>
       </Disclosure>
     </>
   );

@@ -1,10 +1,11 @@
+import {StyleSheet} from 'react-native';
 import FlagIcon from 'react-native-heroicons/outline/FlagIcon';
 import Button from '../../components/Button';
 import Column from '../../components/Column';
-import OfflineNotice from '../../components/OfflineNotice';
 import PoweredByBgg from '../../components/PoweredByBgg';
 import ReportSheet from '../../components/ReportSheet';
 import ScrollBody from '../../components/ScrollBody';
+import {radii} from '../../theme';
 import RegistrationDeck from '../decks/RegistrationDeck';
 import AboutCard from './AboutCard';
 import BringListCard from './bring/BringListCard';
@@ -15,20 +16,19 @@ import RemovedCard from './roster/RemovedCard';
 import WaitlistCard from './roster/WaitlistCard';
 import StillComingCard from './seat/StillComingCard';
 import SummaryCard from './SummaryCard';
-import SystemLine from './SystemLine';
+import SystemBanner from './SystemBanner';
 import TablesCard from './tables/TablesCard';
 
 /** Each card draws nothing until the event has something for it. */
-export default function DetailsTab({event, invite, seat, sheets, style}) {
+export default function DetailsTab({event, invite, seat, sheets}) {
   const showsGames =
     event.games.length > 0 || event.tables.some(table => table.game);
   return (
-    <Column fill style={style}>
-      <OfflineNotice />
+    <Column fill style={styles.underHeader}>
       <ScrollBody>
-        <SystemLine event={event} />
+        <SystemBanner event={event} />
         <StillComingCard {...{event, seat}} />
-        <SummaryCard {...{event, invite}} />
+        <SummaryCard {...{event, invite, sheets}} />
         <AboutCard event={event} />
         <PlayersCard {...{event, sheets}} />
         <WaitlistCard {...{event, sheets}} />
@@ -54,3 +54,8 @@ export default function DetailsTab({event, invite, seat, sheets, style}) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  // Cards slide away behind the header's round corners.
+  underHeader: {marginTop: -radii.header},
+});

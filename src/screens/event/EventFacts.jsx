@@ -5,17 +5,25 @@ import MapPinIcon from 'react-native-heroicons/outline/MapPinIcon';
 import UserGroupIcon from 'react-native-heroicons/outline/UserGroupIcon';
 import FactTiles from '../../components/FactTiles';
 import {useVenueTime} from '../../hooks/useVenueTime';
+import {daysBetween} from '../../utils/wallClock';
 
 const DAY_MS = 86_400_000;
+const NO_BREAK = '\u00a0';
 
-function describeHours(event, {day, zone, ...venueTime}) {
-  // A narrow tile must not part a time from its AM or PM.
-  const clock = time => venueTime.clock(time).replace(' ', '\u00a0');
+function describeHours(event, {day, clock, zone}) {
+  const {localStart, localEnd} = event;
   const lastsDays = new Date(event.endsAt) - new Date(event.startsAt) >= DAY_MS;
-  const end = `${lastsDays ? `${day(event.localEnd)}, ` : ''}${clock(event.localEnd)}`;
-  return [`${clock(event.localStart)} – ${end}`, zone(event.timezone)]
-    .filter(Boolean)
-    .join('\n');
+  // A narrow tile must not part a time from its AM or PM.
+  const [start, end] = [localStart, localEnd].map(time =>
+    clock(time).replace(' ', NO_BREAK),
+  );
+  const [bareStart, halfOfDay] = start.split(NO_BREAK);
+  const isOneHalf =
+    halfOfDay &&
+    end.endsWith(halfOfDay) &&
+    daysBetween(localStart, localEnd) === 0;
+  const hours = `${isOneHalf ? bareStart : start} – ${lastsDays ? `${day(localEnd)}, ` : ''}${end}`;
+  return [hours, zone(event.timezone)].filter(Boolean).join('\n');
 }
 
 export default function EventFacts({event}) {

@@ -5,10 +5,11 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import BackButton from '../../components/BackButton';
 import Header from '../../components/Header';
 import IconButton from '../../components/IconButton';
+import OfflineNotice from '../../components/OfflineNotice';
 import Page from '../../components/Page';
 import SegmentedTabs from '../../components/SegmentedTabs';
 import {useSheets} from '../../hooks/useSheets';
-import {gameSystemColors, spacing} from '../../theme';
+import {gameSystemColors, radii, spacing} from '../../theme';
 import Capsule, {CAPSULE_HEIGHT} from './Capsule';
 import ChatTab from './ChatTab';
 import DetailsTab from './DetailsTab';
@@ -23,8 +24,6 @@ const TABS = [
   {value: 'details', label: 'Details'},
   {value: 'chat', label: 'Chat'},
 ];
-// How far the banner reaches down behind the cards.
-const BANNER_DEPTH = 140;
 
 export default function EventPage({event, invite}) {
   const [tab, setTab] = useState('details');
@@ -46,16 +45,15 @@ export default function EventPage({event, invite}) {
             onPress={() => sheets.open('share')}
           />
         }
+        doodleRows={1}
         style={[
+          styles.header,
           {backgroundColor: gameSystemColors[event.gameSystem].color},
-          showsDetails && styles.banner,
-        ]}
-      />
+        ]}>
+        <OfflineNotice style={styles.offline} />
+      </Header>
       {showsDetails ? (
-        <DetailsTab
-          {...{event, invite, seat, sheets}}
-          style={styles.overBanner}
-        />
+        <DetailsTab {...{event, invite, seat, sheets}} />
       ) : (
         <ChatTab eventId={event.id} mayChat={mayChat} />
       )}
@@ -76,6 +74,6 @@ export default function EventPage({event, invite}) {
 }
 
 const styles = StyleSheet.create({
-  banner: {paddingBottom: spacing.sm + BANNER_DEPTH},
-  overBanner: {marginTop: -BANNER_DEPTH},
+  header: {zIndex: 1, gap: spacing.sm, paddingBottom: 12},
+  offline: {borderRadius: radii.pill},
 });

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import CalendarIcon from 'react-native-heroicons/outline/CalendarIcon';
 import NoSymbolIcon from 'react-native-heroicons/outline/NoSymbolIcon';
+import ShareIcon from 'react-native-heroicons/outline/ShareIcon';
 import UserGroupIcon from 'react-native-heroicons/outline/UserGroupIcon';
 import Avatar from '../../components/Avatar';
 import Banner from '../../components/Banner';
@@ -14,11 +15,16 @@ import {useServices} from '../../context/ServicesContext';
 import {useServerAction} from '../../hooks/useServerAction';
 import {fetchCalendarFile} from '../../services/events';
 import EventFacts from './EventFacts';
+import {usePhase} from './usePhase';
 
-export default function SummaryCard({event, invite}) {
+export default function SummaryCard({event, invite, sheets}) {
   const navigation = useNavigation();
   const {share} = useServices();
   const {host, group} = event;
+  const {isOpen} = usePhase(event);
+  const isHostAlone =
+    event.isHost &&
+    event.attendees.every(party => party.user?.id === event.hostId);
   const addToCalendar = useServerAction(async () =>
     share.file({
       name: 'game-night.ics',
@@ -60,6 +66,13 @@ export default function SummaryCard({event, invite}) {
           />
         )}
       </Column>
+      {isOpen && isHostAlone && (
+        <Button
+          icon={ShareIcon}
+          title="Invite players"
+          onPress={() => sheets.open('share')}
+        />
+      )}
       {event.status === 'scheduled' && (
         <Button
           needsServer

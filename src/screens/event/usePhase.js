@@ -1,15 +1,7 @@
 import {reminderTime} from '@tablemoot/rules/events';
-import {useSyncExternalStore} from 'react';
+import {useClock} from '../../hooks/useClock';
 
-const CLOCK_CHECK_MS = 5000;
-
-function watchClock(onTick) {
-  const timer = setInterval(onTick, CLOCK_CHECK_MS);
-  return () => clearInterval(timer);
-}
-
-const useHasPassed = instant =>
-  useSyncExternalStore(watchClock, () => new Date(instant) <= new Date());
+const useHasPassed = instant => useClock(now => new Date(instant) <= now);
 
 /** Where an event stands in time. It moves on while the screen is open. */
 export function usePhase({status, startsAt}) {

@@ -3,6 +3,7 @@ import Sheet from '../../../components/Sheet';
 import Text from '../../../components/Text';
 import TextField from '../../../components/TextField';
 import {showToast} from '../../../components/Toast';
+import {useUnsent} from '../../../hooks/useUnsent';
 import {useEventForm} from '../useEventAction';
 
 function PromptForm({
@@ -14,16 +15,19 @@ function PromptForm({
   button,
   done,
   staysOpen,
+  unsent,
   onClose,
 }) {
   const [name] = Object.keys(schema.fields);
+  const blank = {[name]: ''};
   const form = useEventForm(event, {
     schema,
     send,
-    initialValues: {[name]: ''},
+    unsent,
+    initialValues: blank,
     onSuccess() {
       showToast(done);
-      if (staysOpen) form.resetForm();
+      if (staysOpen) form.resetForm({values: blank});
       else onClose();
     },
   });
@@ -52,9 +56,10 @@ function PromptForm({
 
 /** Asks for the one text field of `schema` and sends it. `staysOpen` suits entering several. */
 export default function PromptSheet({title, visible, ...form}) {
+  const unsent = useUnsent();
   return (
     <Sheet title={title} visible={visible} onClose={form.onClose}>
-      <PromptForm {...form} />
+      <PromptForm unsent={unsent} {...form} />
     </Sheet>
   );
 }

@@ -16,9 +16,11 @@ export default function PartySheet({event, sheets}) {
   const confirm = useConfirm();
   const update = useEventAction(event, updateParty);
   const removal = useEventAction(event, removeParty);
-  const {subject: party, ...sheet} = sheets.propsOf('party');
-  if (!party) return null;
+  const {subject, ...sheet} = sheets.propsOf('party');
+  if (!subject) return null;
 
+  // The roster is live: they may be promoted or change tables while this is open.
+  const party = event.attendees.find(({id}) => id === subject.id) ?? subject;
   const name = nameOfParty(party);
   const isGoing = party.status === 'going';
   const freeTables = event.tables.filter(table =>
