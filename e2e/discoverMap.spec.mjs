@@ -11,7 +11,7 @@ test('a pin shows its card, and reaches every event that shares it', async ({
     person: await signUp('Ada', {homeCity: 'Portland, OR'}),
   });
   await phone.button('Map').click();
-  await phone.locator('[data-name="Beaverton"]').waitFor();
+  await phone.locator('[data-name="Beaverton"]').waitFor({state: 'attached'});
   await phone.review('discover-map');
 
   await phone.button('Pokémon family league').click();

@@ -79,3 +79,18 @@ test('a session that ended returns to sign-in and leaves no cache behind', async
   await expect(phone.button('Sign in')).toBeVisible();
   await expect.poll(cacheKeys).toEqual([]);
 });
+
+test('a toolbox link that launches the app outlasts the loading of the account', async ({
+  openPhone,
+  signUp,
+}) => {
+  const phone = await openPhone({
+    person: await signUp('Ada'),
+    path: '/toolbox/fingers',
+  });
+  await phone
+    .getByRole('tab', {name: 'Discover', includeHidden: true})
+    .waitFor({state: 'attached'});
+  await phone.button('Back').click();
+  await expect(phone.tab('Discover')).toBeVisible();
+});

@@ -39,10 +39,12 @@ export async function openHostTool(phone, name) {
   await answer(phone, 'Host tools', name);
 }
 
-/** Reviews the screen with the card of that title at its top. */
+/** Reviews the screen with the card of that title in view. */
 export async function reviewCard(phone, title, name) {
   await phone
     .heading(title)
-    .evaluate(heading => heading.parentNode.parentNode.scrollIntoView());
+    .evaluate(heading =>
+      heading.parentNode.parentNode.scrollIntoView({block: 'center'}),
+    );
   await phone.review(name);
 }

@@ -37,7 +37,7 @@ export default function LocationField({value, onChange, ...field}) {
       />
       <Sheet
         tall
-        holdsMap
+        ownGestures
         surface="navy"
         title={field.label}
         visible={isChoosing}

@@ -24,6 +24,15 @@ const Backdrop = props => (
     accessibilityLabel="Dismiss"
   />
 );
+// As the screen's sibling, it keeps VoiceOver from wandering behind the sheet.
+const Layer = ({children}) => (
+  <View
+    accessibilityViewIsModal
+    collapsable={false}
+    style={[StyleSheet.absoluteFill, styles.layer]}>
+    {children}
+  </View>
+);
 const Ground = ({style}) => <View style={[style, styles.ground]} />;
 
 function TitleBar({title, surface, onClose}) {
@@ -49,7 +58,7 @@ function OpenSheet({
   title,
   surface = 'light',
   tall,
-  holdsMap,
+  ownGestures,
   children,
 }) {
   const sheet = useRef(null);
@@ -92,9 +101,10 @@ function OpenSheet({
       topInset={insets.top + spacing.md}
       snapPoints={tall ? FULL_HEIGHT : undefined}
       enableDynamicSizing={!tall}
-      // Dragging a map must not drag the sheet.
-      enableContentPanningGesture={!holdsMap}
+      // Dragging a map, slider or wheel must not drag the sheet.
+      enableContentPanningGesture={!ownGestures}
       keyboardBlurBehavior="restore"
+      containerComponent={Layer}
       handleComponent={Handle}
       backdropComponent={Backdrop}
       backgroundComponent={Ground}
@@ -152,6 +162,7 @@ export default function Sheet({onClose, ...props}) {
 }
 
 const styles = StyleSheet.create({
+  layer: {pointerEvents: 'box-none'},
   ground: {
     borderTopLeftRadius: radii.header,
     borderTopRightRadius: radii.header,

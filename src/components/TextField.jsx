@@ -27,6 +27,8 @@ export default function TextField({label, hint, error, fill, style, ...props}) {
         label={label}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
+        // iOS lifts a multiline field above the keyboard only if it grows rather than scrolls.
+        scrollEnabled={!props.multiline}
         style={[box, props.multiline && styles.multiline, style]}
         {...props}
       />

@@ -19,7 +19,7 @@ function Choice({picker: Picker, value, onChoose, ...limits}) {
 /** Gives an inline date or time `picker` a sheet and a Done button. */
 export default function WallClockSheet({title, visible, onClose, ...choice}) {
   return (
-    <Sheet {...{title, visible, onClose}}>
+    <Sheet ownGestures {...{title, visible, onClose}}>
       <Choice {...choice} />
     </Sheet>
   );

@@ -1,4 +1,4 @@
-import {useQueryClient} from '@tanstack/react-query';
+import {onlineManager, useQueryClient} from '@tanstack/react-query';
 import {createContext, use, useEffect, useMemo} from 'react';
 import {checkConnection} from '../services/connection';
 import {useServices} from './ServicesContext';
@@ -32,6 +32,7 @@ export function SocketProvider({children}) {
       // The server turned us away, and the client does not retry that by itself.
       // If the session has ended, this request finds out.
       queryClient.invalidateQueries({queryKey: ['account']});
+      clearTimeout(retry);
       retry = setTimeout(() => socket.connect(), RETRY_AFTER_REFUSAL_MS);
     }
     function onConnect() {
@@ -39,6 +40,12 @@ export function SocketProvider({children}) {
       checkConnection();
       queryClient.invalidateQueries();
     }
+    // Once the server answers again, there is no reason to sit out the backoff.
+    const stopWatching = onlineManager.subscribe(isOnline => {
+      if (!isOnline || socket.connected) return;
+      socket.disconnect();
+      socket.connect();
+    });
 
     socket
       .on('connect', onConnect)
@@ -46,6 +53,7 @@ export function SocketProvider({children}) {
       .on('connect_error', onInterrupted)
       .connect();
     return () => {
+      stopWatching();
       clearTimeout(retry);
       socket
         .off('connect', onConnect)

@@ -1,4 +1,3 @@
-import {useRef} from 'react';
 import {useAccount, useSaveAccount} from './useAccount';
 import {useServerAction} from './useServerAction';
 
@@ -6,13 +5,9 @@ import {useServerAction} from './useServerAction';
 export function useAccountSetting(name) {
   const account = useAccount();
   const saveAccount = useSaveAccount();
-  const lastSave = useRef(Promise.resolve());
-
   // Quick taps are saved in order, so the last one is the one that stays.
-  const action = useServerAction(value => {
-    const save = () => saveAccount({[name]: value});
-    lastSave.current = lastSave.current.then(save, save);
-    return lastSave.current;
+  const action = useServerAction(value => saveAccount({[name]: value}), {
+    scope: {id: 'account'},
   });
   return [action.isPending ? action.input : account[name], action.run];
 }

@@ -5,11 +5,12 @@ import {showToast} from '../components/Toast';
 /**
  * One edit on the server. A failure is always shown: a tier limit opens the
  * upgrade screen, and anything else is a toast unless `onError` returns true.
- * `refreshes` lists the query keys that the edit outdates.
+ * `refreshes` lists the query keys that the edit outdates. Edits that share a
+ * `scope`, as `{id}`, are sent one at a time in the order they were made.
  */
 export function useServerAction(
   send,
-  {refreshes = [], onSuccess, onError} = {},
+  {refreshes = [], scope, onSuccess, onError} = {},
 ) {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
@@ -19,6 +20,7 @@ export function useServerAction(
     );
 
   const mutation = useMutation({
+    scope,
     mutationFn: input => send(input),
     async onSuccess(result, input) {
       const refreshing = refresh();

@@ -9,7 +9,10 @@ let waiting = null;
 
 export function openWaitingScreen() {
   if (!waiting || !navigationRef.isReady()) return;
-  if (!navigationRef.getRootState().routeNames.includes(waiting.name)) return;
+  const {routeNames} = navigationRef.getRootState();
+  // The stack starts afresh when the account arrives, which would close the screen again.
+  if (routeNames.includes('LoadingAccount')) return;
+  if (!routeNames.includes(waiting.name)) return;
   const {name, params} = waiting;
   waiting = null;
   const current = navigationRef.getCurrentRoute();

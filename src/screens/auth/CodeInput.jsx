@@ -36,7 +36,6 @@ export default function CodeInput({value, onChange, error}) {
           inputMode="numeric"
           autoComplete="one-time-code"
           autoFocus
-          caretHidden
           style={[StyleSheet.absoluteFill, styles.input]}
         />
       </View>

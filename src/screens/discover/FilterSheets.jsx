@@ -40,7 +40,7 @@ export default function FilterSheets({open, onClose, radiusKm, filters}) {
 
   return (
     <>
-      <Sheet holdsMap title="How far will you go?" {...sheet('radiusKm')}>
+      <Sheet ownGestures title="How far will you go?" {...sheet('radiusKm')}>
         <RadiusSlider
           value={radiusKm}
           onChange={km => dispatch(radiusChosen(km))}

@@ -3,6 +3,7 @@ import {nanoid} from '@reduxjs/toolkit';
 import {useQueryClient} from '@tanstack/react-query';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {showToast} from '../../components/Toast';
+import {useExit} from '../../hooks/useExit';
 import {useServerAction} from '../../hooks/useServerAction';
 import {useServerForm} from '../../hooks/useServerForm';
 import {createEvent, eventQuery, updateEvent} from '../../services/events';
@@ -22,6 +23,7 @@ import {useDraft} from './useDraft';
  */
 export function useEditorForm({slot, base, event, onFieldErrors}) {
   const navigation = useNavigation();
+  const exit = useExit();
   const queryClient = useQueryClient();
   const {draft, wasRestored, amend, keep, drop} = useDraft({
     slot,
@@ -47,9 +49,8 @@ export function useEditorForm({slot, base, event, onFieldErrors}) {
       drop();
       queryClient.setQueryData(eventQuery(saved.id).queryKey, saved);
       showToast(event ? 'Changes saved' : 'Event created');
-      if (!navigation.isFocused()) return;
-      if (event) navigation.goBack();
-      else navigation.replace('Event', {id: saved.id});
+      if (event) exit.back();
+      else exit.to('Event', {id: saved.id});
     },
     onError(error) {
       const errors = toFormErrors(error.fields);

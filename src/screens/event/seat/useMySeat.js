@@ -1,7 +1,7 @@
-import {useNavigation} from '@react-navigation/native';
 import {showToast} from '../../../components/Toast';
 import {useConfirm} from '../../../context/ConfirmContext';
 import {useServices} from '../../../context/ServicesContext';
+import {useExit} from '../../../hooks/useExit';
 import {useServerAction} from '../../../hooks/useServerAction';
 import {leaveEvent, register} from '../../../services/events';
 import {usePhase} from '../usePhase';
@@ -24,7 +24,7 @@ function costsOfLeaving({myRegistration, waitlist}, {isOpen, losesAccess}) {
 
 /** Registering, changing guests and leaving. */
 export function useMySeat(event, invite) {
-  const navigation = useNavigation();
+  const exit = useExit();
   const confirm = useConfirm();
   const {haptics} = useServices();
   const {isOpen} = usePhase(event);
@@ -42,7 +42,7 @@ export function useMySeat(event, invite) {
     refreshes: OUTDATED,
     onSuccess() {
       showToast('You left the event');
-      if (losesAccess && navigation.isFocused()) navigation.goBack();
+      if (losesAccess) exit.back();
     },
   });
 

@@ -1,10 +1,10 @@
 import {StyleSheet} from 'react-native';
 import Column from '../../../components/Column';
 import Text from '../../../components/Text';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {colors, spacing} from '../../../theme';
 import Lettering from '../Lettering';
 import Pop from '../picker/Pop';
-import {useAnnouncement} from '../useAnnouncement';
 import Invitation from './Invitation';
 import {useStageLayout} from './useStageLayout';
 

@@ -3,11 +3,11 @@ import Button from '../../../components/Button';
 import Column from '../../../components/Column';
 import Screen from '../../../components/Screen';
 import Text from '../../../components/Text';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import HistoryButton from './HistoryButton';
 import ResultActions from './ResultActions';
 import RosterBar from './RosterBar';
 import {useIsTyping} from './useIsTyping';
-import {useAnnouncement} from '../useAnnouncement';
 
 /** The frame of a picker that draws from the roster. `action` is its main button. */
 export default function PickerScreen({

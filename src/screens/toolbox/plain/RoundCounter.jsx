@@ -3,6 +3,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import Column from '../../../components/Column';
 import Text from '../../../components/Text';
 import {useServices} from '../../../context/ServicesContext';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {
   LAST_ROUND,
   roundSet,
@@ -12,7 +13,6 @@ import {
 import Lettering from '../Lettering';
 import {offerUndo} from '../offerUndo';
 import Pop from '../picker/Pop';
-import {useAnnouncement} from '../useAnnouncement';
 import GameScreen from './GameScreen';
 import {useSitting} from './useSitting';
 

@@ -4,6 +4,7 @@ import Row from '../../../components/Row';
 import ScrollBody from '../../../components/ScrollBody';
 import Text from '../../../components/Text';
 import {useConfirm} from '../../../context/ConfirmContext';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {findPlayer} from '../../../store/toolbox/player';
 import {
   hasScored,
@@ -23,7 +24,6 @@ import RosterLink from './RosterLink';
 import ScoreRow from './ScoreRow';
 import {useGamePlayers} from './useGamePlayers';
 import {useSitting} from './useSitting';
-import {useAnnouncement} from '../useAnnouncement';
 
 export default function ScoreKeeper() {
   const game = useSelector(selectScores);

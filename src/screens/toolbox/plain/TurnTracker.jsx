@@ -2,6 +2,7 @@ import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import ListRow from '../../../components/ListRow';
 import {useServices} from '../../../context/ServicesContext';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {
   isUnderWay,
   selectTurns,
@@ -14,7 +15,6 @@ import NamePlate from '../NamePlate';
 import {offerUndo} from '../offerUndo';
 import PlayerToken from '../PlayerToken';
 import SortablePlayers, {MoveButtons} from '../SortablePlayers';
-import {useAnnouncement} from '../useAnnouncement';
 import {nameOf} from '../wording';
 import GameScreen from './GameScreen';
 import RosterChange from './RosterChange';

@@ -7,10 +7,10 @@ import ListRow from '../../../components/ListRow';
 import Row from '../../../components/Row';
 import ScrollBody from '../../../components/ScrollBody';
 import Text from '../../../components/Text';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {colors, radii, shadows, spacing} from '../../../theme';
 import {useEntrance} from '../picker/useEntrance';
 import PlayerToken from '../PlayerToken';
-import {useAnnouncement} from '../useAnnouncement';
 import {nameOf} from '../wording';
 
 function PromptCard({text, footnote}) {
