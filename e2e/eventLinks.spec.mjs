@@ -119,7 +119,7 @@ test('someone without the app gets a page and a calendar file', async ({
 }) => {
   const event = await privateEvent(await signUp('Ada'));
   const page = await openPhone({path: server.url + event.inviteLink});
-  await expect(page.heading('Campaign night')).toHaveCSS('font-size', '28px');
+  await expect(page.heading('Campaign night')).toHaveCSS('font-size', '24px');
   await page.review('event-link-page');
   const {summary, location} = await downloadCalendar(
     page,

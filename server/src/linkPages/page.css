@@ -15,7 +15,6 @@ body {
   color: var(--ink);
   font:
     16px/1.4 system-ui,
-    Roboto,
     sans-serif;
   overflow-wrap: anywhere;
 }
@@ -65,19 +64,11 @@ footer {
   white-space: pre-line;
 }
 dl {
-  display: flex;
-  flex-wrap: wrap;
-  gap: 8px;
-}
-dl div {
-  flex: 1 1 40%;
-  padding: 10px 12px;
+  display: grid;
+  gap: 10px;
+  padding: 12px 14px;
   border-radius: 12px;
   background: var(--page);
-}
-dl div:first-child,
-dl div:last-child {
-  flex-basis: 100%;
 }
 .kicker {
   margin-bottom: -8px;
@@ -96,6 +87,8 @@ a {
   text-decoration: none;
 }
 a.primary {
+  position: sticky;
+  bottom: 12px;
   background: var(--navy);
   color: white;
 }
