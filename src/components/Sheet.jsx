@@ -12,6 +12,7 @@ import {SurfaceContext} from '../context/SurfaceContext';
 import {radii, spacing, surfaces} from '../theme';
 import IconButton from './IconButton';
 import Row from './Row';
+import SheetLayer, {useCountedAsOpen} from './SheetLayer';
 import Text from './Text';
 
 const FULL_HEIGHT = ['100%'];
@@ -23,15 +24,6 @@ const Backdrop = props => (
     disappearsOnIndex={-1}
     accessibilityLabel="Dismiss"
   />
-);
-// As the screen's sibling, it keeps VoiceOver from wandering behind the sheet.
-const Layer = ({children}) => (
-  <View
-    accessibilityViewIsModal
-    collapsable={false}
-    style={[StyleSheet.absoluteFill, styles.layer]}>
-    {children}
-  </View>
 );
 const Ground = ({style}) => <View style={[style, styles.ground]} />;
 
@@ -64,6 +56,7 @@ function OpenSheet({
   const sheet = useRef(null);
   const insets = useSafeAreaInsets();
   const [phase, setPhase] = useState('opening');
+  useCountedAsOpen(visible);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -104,7 +97,7 @@ function OpenSheet({
       // Dragging a map, slider or wheel must not drag the sheet.
       enableContentPanningGesture={!ownGestures}
       keyboardBlurBehavior="restore"
-      containerComponent={Layer}
+      containerComponent={SheetLayer}
       handleComponent={Handle}
       backdropComponent={Backdrop}
       backgroundComponent={Ground}
@@ -162,7 +155,6 @@ export default function Sheet({onClose, ...props}) {
 }
 
 const styles = StyleSheet.create({
-  layer: {pointerEvents: 'box-none'},
   ground: {
     borderTopLeftRadius: radii.header,
     borderTopRightRadius: radii.header,

@@ -1,7 +1,7 @@
-import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useIsRestoring} from '@tanstack/react-query';
+import {SheetProvider} from '../components/SheetLayer';
 import {useSession} from '../context/SessionContext';
 import {useAccountQuery} from '../hooks/useAccount';
 import {colors} from '../theme';
@@ -34,7 +34,7 @@ export default function RootNavigator() {
       documentTitle={{enabled: false}}
       onReady={openWaitingScreen}
       onStateChange={openWaitingScreen}>
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <Stack.Navigator screenOptions={{headerShown: false}}>
           {routes
             .filter(
@@ -49,7 +49,7 @@ export default function RootNavigator() {
               />
             ))}
         </Stack.Navigator>
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </NavigationContainer>
   );
 }

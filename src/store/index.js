@@ -41,6 +41,12 @@ export async function openStore({onSaveFailed}) {
   const stored = await AsyncStorage.getMany(RECORDS.map(keyOf));
   const store = configureStore({
     reducer: combineSlices(...RECORDS.map(record => record.slice)),
+    // These run in development only, where a busy machine trips their usual 32 ms.
+    middleware: defaults =>
+      defaults({
+        serializableCheck: {warnAfter: 1000},
+        immutableCheck: {warnAfter: 1000},
+      }),
     preloadedState: Object.fromEntries(
       RECORDS.map(record => [
         record.slice.name,
