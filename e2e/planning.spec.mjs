@@ -199,3 +199,28 @@ test('the creator renames a plan, removes its dates and cancels it', async ({
   await row.scrollIntoViewIfNeeded();
   await phone.review('group-plans');
 });
+
+test('the last of two quick answers is the one that counts', async ({
+  signUp,
+  openPhone,
+}) => {
+  const {ada, group, path} = await startPlan(signUp, {dates: [EARLIER]});
+  const phone = await openPlan(openPhone, ada, group);
+  let arrive;
+  const held = new Promise(resolve => (arrive = resolve));
+  const answerOf = request => request.postDataJSON()?.value;
+  await phone.route('**/vote', async route => {
+    if (answerOf(route.request()) === 'yes') await held;
+    await route.fallback();
+  });
+  const saves = ['yes', 'no'].map(answer =>
+    phone.waitForResponse(reply => answerOf(reply.request()) === answer),
+  );
+
+  await phone.radio('Yes').click();
+  await phone.radio('No').click();
+  await expect(phone.radio('No')).toBeChecked();
+  arrive();
+  await Promise.all(saves);
+  expect((await ada.get(path)).dates[0].myVote).toBe('no');
+});

@@ -9,6 +9,8 @@ import {groupPlansQuery, planQuery} from '../../services/planning';
 export function usePlanAction(plan, send) {
   const confirm = useConfirm();
   const action = useServerAction(input => send(plan.id, input), {
+    // Quick taps are saved in order, so the last answer is the one that stays.
+    scope: {id: plan.id},
     refreshes: [
       planQuery(plan.id).queryKey,
       groupPlansQuery(plan.group.id).queryKey,
