@@ -16,8 +16,9 @@ export default function CardFallback({query}) {
   }
   if (!query.error || query.isFetching) return <Skeleton count={1} />;
   return (
-    <Banner tone="error" text={query.error.message}>
-      <Button variant="quiet" title="Try again" onPress={query.refetch} />
-    </Banner>
+    <>
+      <Banner tone="error" text={query.error.message} />
+      <Button variant="secondary" title="Try again" onPress={query.refetch} />
+    </>
   );
 }

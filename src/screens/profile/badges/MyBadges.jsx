@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useQuery} from '@tanstack/react-query';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Card from '../../../components/Card';
 import CardFallback from '../../../components/CardFallback';
 import ListHeading from '../../../components/ListHeading';
@@ -15,15 +15,17 @@ export default function MyBadges() {
   useRefreshOnFocus(query);
   return (
     <Card style={styles.card}>
-      <ListHeading
-        title="Badges"
-        action={
-          query.data && {
-            label: 'All badges',
-            onPress: () => navigation.navigate('Badges'),
+      <View style={styles.heading}>
+        <ListHeading
+          title="Badges"
+          action={
+            query.data && {
+              label: 'All badges',
+              onPress: () => navigation.navigate('Badges'),
+            }
           }
-        }
-      />
+        />
+      </View>
       {query.data ? (
         <BadgeGrid badges={query.data} />
       ) : (
@@ -35,4 +37,5 @@ export default function MyBadges() {
 
 const styles = StyleSheet.create({
   card: {gap: spacing.xs, paddingTop: spacing.xs},
+  heading: {marginHorizontal: -spacing.xs},
 });
