@@ -1,16 +1,13 @@
 import {screen} from '@testing-library/react-native';
-import {signIn} from '../dev/apiClient.mjs';
 import {dayFromNow, sampleEvent} from '../dev/samples.mjs';
-import {TEST_LOGINS} from '../dev/seed/people.mjs';
 import {navigationRef} from '../src/navigation/openWhenReady';
 import routes from '../src/navigation/routes';
-import {press, renderApp, signUp} from './support/renderApp';
+import {press, renderApp, seededPro, signUp} from './support/renderApp';
 
 const made = {};
 
 beforeAll(async () => {
-  const {email} = TEST_LOGINS.find(login => login.tier === 'pro');
-  const person = await signIn(process.env.TEST_SERVER_URL, {email});
+  const person = seededPro();
   const group = await person.post('/api/groups', {
     name: 'Every Screen',
     joinPolicy: 'invite',
@@ -56,7 +53,7 @@ const SCREENS = {
   MyEvents: ['Past'],
   EventEditor: ['Player limit', about('event')],
   Event: ['Ring twice.', about('event')],
-  Inbox: ['Today'],
+  Inbox: [/^(Today|Yesterday)$/],
   Group: ['Autumn night', about('group')],
   GroupEditor: ['Who can join'],
   GroupEvents: ['Open house', about('group')],

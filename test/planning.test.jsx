@@ -1,12 +1,9 @@
 import {screen, userEvent} from '@testing-library/react-native';
-import {signIn} from '../dev/apiClient.mjs';
 import {sampleEvent} from '../dev/samples.mjs';
-import {TEST_LOGINS} from '../dev/seed/people.mjs';
-import {press, renderApp} from './support/renderApp';
+import {press, renderApp, seededPro} from './support/renderApp';
 
 test('a plan is opened, voted on and finalized at the usual place', async () => {
-  const {email} = TEST_LOGINS.find(login => login.tier === 'pro');
-  const admin = await signIn(process.env.TEST_SERVER_URL, {email});
+  const admin = seededPro();
   const {id: groupId} = await admin.post('/api/groups', {
     name: 'Planners',
     joinPolicy: 'invite',

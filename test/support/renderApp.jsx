@@ -7,7 +7,7 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import App from '../../App';
-import {signIn} from '../../dev/apiClient.mjs';
+import {createApiClient, signIn} from '../../dev/apiClient.mjs';
 import {createMemorySocket} from '../../dev/memorySocket';
 import {createRecordingPush} from '../../dev/recordingPush';
 import {PORTLAND} from '../../dev/samples.mjs';
@@ -21,6 +21,9 @@ beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
+// The cache is saved on a short delay, whose timer would outlive the last test.
+afterAll(() => new Promise(resolve => setTimeout(resolve, 600)));
+
 /** A new account on the test server, which is also an API client. */
 export const signUp = (displayName, profile) =>
   signIn(serverUrl, {
@@ -28,6 +31,12 @@ export const signUp = (displayName, profile) =>
     displayName,
     ...profile,
   });
+
+/** The seeded Pro account, with its groups, games and notices. */
+export function seededPro() {
+  const {id, token} = JSON.parse(process.env.TEST_PRO_SESSION);
+  return {id, token, ...createApiClient(serverUrl, token)};
+}
 
 function fakeServices(person) {
   const socket = createMemorySocket();

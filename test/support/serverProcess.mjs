@@ -1,5 +1,7 @@
 // Jest compiles what it loads for React Native, so the server runs beside it.
+import {signIn} from '../../dev/apiClient.mjs';
 import {seed} from '../../dev/seed/index.mjs';
+import {TEST_LOGINS} from '../../dev/seed/people.mjs';
 import {startDevServer} from '../../dev/server.mjs';
 import {createTestDatabase} from '../../server/test/support/testDatabase.js';
 
@@ -10,4 +12,11 @@ process.once('disconnect', async () => {
   await database.drop();
 });
 await seed(server);
-process.send(server.url);
+
+// Signed in once, since workers that each asked for a code would void one another's.
+const {email} = TEST_LOGINS.find(login => login.tier === 'pro');
+const {id, token} = await signIn(server.url, {email});
+process.send({
+  TEST_SERVER_URL: server.url,
+  TEST_PRO_SESSION: JSON.stringify({id, token}),
+});
