@@ -34,4 +34,6 @@ module.exports = {
   globalSetup: '<rootDir>/test/support/startServer.js',
   globalTeardown: '<rootDir>/test/support/stopServer.js',
   testTimeout: 120_000,
+  // Each file loads the whole app. A worker that grows too large is slow to exit.
+  workerIdleMemoryLimit: '700MB',
 };

@@ -46,11 +46,14 @@ test('the wheel does not turn until its draw is written, and ticks as it goes', 
   const {haptics} = await open('SpinPicker');
   await measure('wheel-room');
   let finishWriting;
-  jest
+  // Only the draw is held: the last test's cache may still be saving.
+  const writes = jest
     .spyOn(AsyncStorage, 'setMany')
-    .mockImplementationOnce(
-      () => new Promise(resolve => (finishWriting = resolve)),
-    );
+    .mockImplementation(async entries => {
+      if (!('local:drawHistory' in entries)) return;
+      writes.mockRestore();
+      await new Promise(resolve => (finishWriting = resolve));
+    });
 
   await press('Spin the wheel');
   await press('Spin the wheel');
