@@ -5,6 +5,7 @@ import {countOf} from '@tablemoot/rules/text';
 import {TIERS} from '@tablemoot/rules/tiers';
 import {object} from 'yup';
 import {grantTier} from './billing/tiers.js';
+import features from './features.js';
 import {deleteReport, listReports} from './moderation/reports.js';
 import {createDatabase, createPool, sql} from './platform/database.js';
 import {notFound, Refusal, StartupError} from './platform/errors.js';
@@ -12,23 +13,28 @@ import {runCommand} from './platform/lifecycle.js';
 import {migrate} from './platform/migrate.js';
 import {parse} from './platform/validation.js';
 import {readEnvironment, readSettings} from './settings.js';
+import {deleteAccount} from './users/deleteAccount.js';
 
 const USAGE = `Usage: npm run operator -w server -- <command>
 
   set-tier <email> <${Object.keys(TIERS).join('|')}>   give an account a plan that does not expire
   reports                             list open reports, oldest first
-  close-report <id>                   delete a report that has been dealt with`;
+  close-report <id>                   delete a report that has been dealt with
+  delete-account <email>              delete an account and its content, as its owner could`;
 
 const grantSchema = codeRequestSchema.shape({
   tier: choice('Tier', Object.keys(TIERS)),
 });
 
+async function findAccount(db, email) {
+  const user = await db.one(sql`SELECT id FROM users WHERE email = ${email}`);
+  if (!user) throw notFound('account');
+  return user;
+}
+
 async function setTier(db, email, tier) {
   const grant = parse(grantSchema, {email, tier});
-  const user = await db.one(
-    sql`SELECT id FROM users WHERE email = ${grant.email}`,
-  );
-  if (!user) throw notFound('account');
+  const user = await findAccount(db, grant.email);
   const account = await db.transaction(tx =>
     grantTier(tx, user.id, grant.tier),
   );
@@ -53,10 +59,17 @@ async function closeReport(db, reportId) {
   return 'Closed.';
 }
 
+async function removeAccount(db, typed) {
+  const {email} = parse(codeRequestSchema, {email: typed});
+  await deleteAccount(db, (await findAccount(db, email)).id, features);
+  return `Deleted ${email}.`;
+}
+
 const COMMANDS = new Map([
   ['set-tier', setTier],
   ['reports', showReports],
   ['close-report', closeReport],
+  ['delete-account', removeAccount],
 ]);
 
 async function run([name, ...words]) {

@@ -72,3 +72,10 @@ test('a mistake gets a plain message and a failing exit code', async () => {
     assert.match(stderr, message);
   }
 });
+
+test('an account that breaks the terms can be deleted', async () => {
+  const ben = await server.signUp('Ben');
+  const {stdout} = await operator('delete-account', ben.email);
+  assert.equal(stdout, `Deleted ${ben.email}.\n`);
+  await assert.rejects(ben.get('/api/me'), {status: 401});
+});
