@@ -43,12 +43,12 @@ export async function openPhone(
   browser,
   {
     person,
+    origin = process.env.E2E_PREVIEW_URL,
     path = '/',
     width = Number(process.env.PHONE_WIDTH ?? 390),
     ...options
   } = {},
 ) {
-  const origin = process.env.E2E_PREVIEW_URL;
   const {height, insets} = PHONES[width];
   const session = person && {
     name: 'session',
