@@ -22,15 +22,20 @@ export async function closeSession(tx, tokenHash) {
 export function createAuthenticator(db) {
   // Requests that arrive together share one query. Nothing is cached, so a
   // revoked token fails at once on every process.
+  let lastBatchSize = 0;
+  // Waiting a moment gathers more, which pays only when the server is busy.
+  const batchScheduleFn = send =>
+    lastBatchSize > 1 ? setTimeout(send, 2) : setImmediate(send);
   const usersByToken = new DataLoader(
     async hashes => {
+      lastBatchSize = hashes.length;
       const rows = await db.many(sql`
         SELECT s.token_hash, u.id, u.display_name, u.tier
         FROM sessions s JOIN users u ON u.id = s.user_id
         WHERE s.token_hash = ANY(${hashes})`);
       return hashes.map(hash => rows.find(row => row.tokenHash === hash));
     },
-    {cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate},
+    {cache: false, maxBatchSize: 100, batchScheduleFn},
   );
 
   return async header => {

@@ -7,7 +7,6 @@ import {createBgg} from '../games/bgg.js';
 import {findGame} from '../games/catalogue.js';
 import {forbidden} from '../platform/errors.js';
 import {createOnce} from '../platform/idempotency.js';
-import {singlePage} from '../platform/paging.js';
 import {createRateLimit, HOUR} from '../platform/rateLimit.js';
 import {parse} from '../platform/validation.js';
 import {findPlayer} from '../users/players.js';
@@ -15,7 +14,7 @@ import {confirmBarcode, findBarcodeGame} from './barcodes.js';
 import {importCollection} from './importJob.js';
 import {readImport, startImport} from './imports.js';
 import {addToCollection, removeFromCollection} from './items.js';
-import {listCollection} from './list.js';
+import {sendCollection} from './list.js';
 
 const IMPORTS_AN_HOUR = 30;
 
@@ -23,15 +22,15 @@ function shelfRoutes(app, context) {
   const {db} = context;
   const sources = {db, bgg: createBgg(context)};
 
-  app.get('/api/collection', async ({user}) =>
-    singlePage(await listCollection(db, user.id)),
+  app.get('/api/collection', ({user}, reply) =>
+    sendCollection(reply, db, user.id),
   );
 
-  app.get('/api/players/:id/collection', async ({user, params}) => {
+  app.get('/api/players/:id/collection', async ({user, params}, reply) => {
     const owner = await findPlayer(db, params.id, user.id);
     if (!owner.collectionPublic && owner.id !== user.id)
       throw forbidden('This collection is private.', 'collection_private');
-    return singlePage(await listCollection(db, owner.id));
+    return sendCollection(reply, db, owner.id);
   });
 
   app.put('/api/collection/:gameId', async ({user, params, body}) => {

@@ -4,7 +4,6 @@ import {gridCellCentre} from '@tablemoot/rules/geo';
 import {raw, sql} from '../platform/database.js';
 import {forbidden, notFound} from '../platform/errors.js';
 import {tidyInviteCode} from '../platform/secrets.js';
-import {person} from '../users/people.js';
 
 const CARD_COLUMNS =
   raw(`e.id, e.title, e.game_system AS "gameSystem", e.format, e.visibility, e.status,
@@ -20,7 +19,8 @@ export const selectEvents = (
   userId,
   {times = raw('e.starts_at, e.ends_at'), extraColumns = raw('')} = {},
 ) => sql`
-  SELECT ${CARD_COLUMNS}, ${times}, ${person('host')} AS host,
+  SELECT ${CARD_COLUMNS}, ${times}, 
+    host.display_name AS "hostName", host.photo_id AS "hostPhotoId",
     l.kind AS "placeKind", l.label, l.address, l.lat AS "exactLat", l.lon AS "exactLon",
     coalesce(e.host_id = ${userId}, false) AS "isHost",
     coalesce(member.status = 'active', false) AS "isMember",

@@ -1,6 +1,6 @@
 import {gameJson} from '../games/present.js';
 import {sql} from '../platform/database.js';
-import {person} from '../users/people.js';
+import {nameOf, person} from '../users/people.js';
 import {
   findVisibleEvent,
   isRegistered,
@@ -27,7 +27,11 @@ export const presentCard = event => ({
   goingCount: event.goingCount,
   waitlistCount: event.waitlistCount,
   hostId: event.hostId,
-  host: event.host,
+  host: event.hostId && {
+    id: event.hostId,
+    displayName: nameOf({displayName: event.hostName}),
+    photoId: event.hostPhotoId,
+  },
   isHost: event.isHost,
   location: visibleLocation(event),
   myRegistration: isRegistered(event) ? {status: event.myStatus} : null,

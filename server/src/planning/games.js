@@ -1,5 +1,5 @@
 import {MOST_SUGGESTIONS} from '@tablemoot/rules/planning';
-import {listCollection} from '../collection/list.js';
+import {sendCollection} from '../collection/list.js';
 import {requireKnownGames} from '../events/checks.js';
 import {sql} from '../platform/database.js';
 import {conflict, forbidden, notFound} from '../platform/errors.js';
@@ -67,11 +67,11 @@ export async function shareHostCollection(tx, plan, isShared) {
     WHERE id = ${plan.id}`);
 }
 
-export function listHostCollection(db, plan) {
+export function sendHostCollection(reply, db, plan) {
   if (plan.hostCollection === 'private' && !plan.isHost)
     throw forbidden(
       'The host has not shared their collection.',
       'collection_private',
     );
-  return listCollection(db, plan.host.id);
+  return sendCollection(reply, db, plan.host.id);
 }

@@ -8,7 +8,6 @@ import {
 } from '@tablemoot/rules/planning';
 import {requireMember} from '../groups/membership.js';
 import {createOnce} from '../platform/idempotency.js';
-import {singlePage} from '../platform/paging.js';
 import {createRateLimit, DAY} from '../platform/rateLimit.js';
 import {parse} from '../platform/validation.js';
 import {findPlan, lockPlan, requireCreator, requireOpen} from './access.js';
@@ -17,7 +16,7 @@ import {finalizePlan} from './finalize.js';
 import {
   approveGame,
   assignTable,
-  listHostCollection,
+  sendHostCollection,
   removeGame,
   shareHostCollection,
   suggestGame,
@@ -127,10 +126,8 @@ export function planningRoutes(app, {db}) {
     ),
   );
 
-  app.get('/api/plans/:id/host-collection', async ({params, user}) =>
-    singlePage(
-      await listHostCollection(db, await findPlan(db, params.id, user.id)),
-    ),
+  app.get('/api/plans/:id/host-collection', async ({params, user}, reply) =>
+    sendHostCollection(reply, db, await findPlan(db, params.id, user.id)),
   );
   const setSharing = isShared =>
     asMember((tx, plan) => shareHostCollection(tx, plan, isShared));
