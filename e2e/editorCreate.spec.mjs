@@ -247,7 +247,7 @@ test('a board game night links games and a group', async ({
   await phone.review('editor-games');
   await phone.button('Remove Azul').click();
   await pickerField(phone, 'Group').click();
-  await phone.getByRole('button', {name: group.name}).click();
+  await phone.getByRole('radio', {name: group.name}).click();
 
   expect(await saveEvent(phone)).toMatchObject({
     groupId: group.id,

@@ -16,7 +16,7 @@ async function searchTown(phone) {
   await phone.button(TOWN).click();
 }
 
-test('acceptance checks 2 and 6: one hosts, a second finds it and registers, a third waits and is promoted', async ({
+test('acceptance check 2: one hosts, a second finds it and registers, a third waits and is promoted', async ({
   openPhone,
 }) => {
   test.slow();

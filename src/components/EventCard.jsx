@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {DIFFICULTIES} from '@tablemoot/rules/events';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import AcademicCapIcon from 'react-native-heroicons/outline/AcademicCapIcon';
 import CalendarIcon from 'react-native-heroicons/outline/CalendarIcon';
 import LockClosedIcon from 'react-native-heroicons/outline/LockClosedIcon';
@@ -51,14 +51,13 @@ export default function EventCard({event}) {
         </Column>
       </Row>
       {role && (
-        <View style={styles.role}>
-          <Text
-            variant="caption"
-            color={colors.amber}
-            maxFontSizeMultiplier={1.2}>
-            {role}
-          </Text>
-        </View>
+        <Text
+          variant="caption"
+          color={colors.amber}
+          maxFontSizeMultiplier={1.2}
+          style={styles.role}>
+          {role}
+        </Text>
       )}
       <Row wrap style={styles.facts}>
         <Tag

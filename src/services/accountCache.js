@@ -17,13 +17,15 @@ const isWorthKeeping = ({meta, state}) =>
   state.data !== undefined &&
   Date.now() - state.dataUpdatedAt < UNUSED_DATA_KEPT_MS;
 
-const withoutFailure = query => ({
+// However lately it was saved, a launch shows it and then asks the server again.
+const forNextLaunch = query => ({
   ...query,
   state: {
     ...query.state,
     status: 'success',
     error: null,
     fetchFailureReason: null,
+    isInvalidated: true,
   },
 });
 
@@ -32,7 +34,7 @@ const serialize = ({clientState, ...rest}) =>
     ...rest,
     clientState: {
       mutations: [],
-      queries: clientState.queries.map(withoutFailure),
+      queries: clientState.queries.map(forNextLaunch),
     },
   });
 
