@@ -7,7 +7,7 @@ import {readEnvironment, readSettings} from '../server/src/settings.js';
 const LOCAL_DATABASE = 'postgres://127.0.0.1:5432/tablemoot_dev';
 const NO_SUCH_DATABASE = '3D000';
 
-export const configuredDatabaseUrl = () =>
+const configuredDatabaseUrl = () =>
   readSettings(readEnvironment()).databaseUrl ?? LOCAL_DATABASE;
 
 const withName = (databaseUrl, name) =>

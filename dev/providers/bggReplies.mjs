@@ -7,7 +7,7 @@ const ENTITIES = {
 };
 const escape = text => text.replace(/[&<>"']/g, letter => ENTITIES[letter]);
 
-export const xmlReply = (xml, status = 200) => ({
+const xmlReply = (xml, status = 200) => ({
   status,
   headers: {'content-type': 'text/xml; charset=utf-8'},
   body: `<?xml version="1.0" encoding="utf-8"?>\n${xml}`,

@@ -12,7 +12,7 @@ const WIDEST_OFFSET_HOURS = 14;
 // grazes is not read to its end.
 const WIDENING_SPANS = raw(`unnest(
   '{0, 2 days, 10 days}'::interval[], '{2 days, 10 days, 1000 years}'::interval[]
-) WITH ORDINALITY span (opens, closes, number)`);
+) span (opens, closes)`);
 
 const hoursAfterMidnight = (date, hours) =>
   new Date(Date.parse(date) + hours * HOUR_MS);

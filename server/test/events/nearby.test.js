@@ -89,3 +89,22 @@ test('filters narrow by system, difficulty, venue day and free seats', async () 
     ['Full'],
   );
 });
+
+test('pages keep their order across map squares and over weeks', async () => {
+  // Four half-degree squares meet here.
+  const corner = {lat: -34, lon: 151};
+  const made = [];
+  for (let days = 46; days > 1; days--) {
+    const location = {
+      lat: corner.lat + (days % 2 ? 0.02 : -0.02),
+      lon: corner.lon + (days % 3 ? 0.02 : -0.02),
+    };
+    made.unshift(await hostEvent({location, ...onDay(days)}));
+  }
+  const first = await search(corner);
+  const second = await search({...corner, cursor: first.nextCursor});
+  assert.deepEqual(
+    [...first.items, ...second.items].map(event => event.id),
+    made.slice(0, 40).map(event => event.id),
+  );
+});
